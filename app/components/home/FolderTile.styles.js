@@ -1,0 +1,14 @@
+import { StyleSheet } from "react-native";
+import { COLORS, RADII, SPACING } from "../../theme";
+
+export default StyleSheet.create({
+  tile: {
+    gap: SPACING.gap,
+    padding: SPACING.gap,
+    borderRadius: RADII.card,
+    backgroundColor: COLORS.surface,
+  },
+  summary: { gap: SPACING.gap },
+  inlineSummary: { flexDirection: "row", alignItems: "center" },
+  text: { flexShrink: 1 },
+});

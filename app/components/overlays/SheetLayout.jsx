@@ -1,0 +1,77 @@
+import { useState } from "react";
+import { FlatList, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import { useDisplay } from "../../context/displayContext";
+import styles from "./SheetLayout.styles";
+
+const MAX_LIST_HEIGHT_RATIO = 0.5;
+const INITIAL_ITEM_COUNT = 6;
+
+/**
+ * Scrolls `children` and then `items`. `heading`, `pinnedContent` and `footer`
+ * stay in view, except at large text sizes.
+ */
+export default function SheetLayout({
+  heading,
+  pinnedContent,
+  items,
+  renderItem,
+  footer,
+  createDragGesture,
+  children,
+}) {
+  const { height, isLargeText } = useDisplay();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = contentHeight > viewportHeight + 1;
+  const footerView = footer ? (
+    <View style={styles.footer}>{footer}</View>
+  ) : null;
+  const hasLimitedHeight = items?.length > 0 && !isLargeText;
+
+  return (
+    <>
+      <GestureDetector gesture={createDragGesture()}>
+        <View collapsable={false} style={styles.top}>
+          <View style={styles.grabber} />
+          {!isLargeText && heading}
+          {!isLargeText && pinnedContent}
+        </View>
+      </GestureDetector>
+      <GestureDetector gesture={createDragGesture().enabled(!isScrollable)}>
+        <View
+          collapsable={false}
+          style={[
+            styles.body,
+            hasLimitedHeight && { maxHeight: height * MAX_LIST_HEIGHT_RATIO },
+          ]}
+        >
+          <FlatList
+            data={items}
+            renderItem={({ item }) => renderItem(item)}
+            initialNumToRender={INITIAL_ITEM_COUNT}
+            windowSize={3}
+            scrollEnabled={isScrollable}
+            keyboardShouldPersistTaps="handled"
+            onLayout={(event) =>
+              setViewportHeight(event.nativeEvent.layout.height)
+            }
+            onContentSizeChange={(_, measuredHeight) =>
+              setContentHeight(measuredHeight)
+            }
+            contentContainerStyle={styles.content}
+            ListHeaderComponent={
+              <View style={styles.children}>
+                {isLargeText && heading}
+                {isLargeText && pinnedContent}
+                {children}
+              </View>
+            }
+            ListFooterComponent={isLargeText ? footerView : null}
+          />
+        </View>
+      </GestureDetector>
+      <View style={styles.bottom}>{!isLargeText && footerView}</View>
+    </>
+  );
+}

@@ -1,0 +1,7 @@
+import { StyleSheet } from "react-native";
+import { SPACING } from "../../theme";
+
+export default StyleSheet.create({
+  content: { paddingHorizontal: SPACING.margin, paddingBottom: SPACING.margin },
+  row: { flexDirection: "row", gap: SPACING.gap, paddingBottom: SPACING.gap },
+});

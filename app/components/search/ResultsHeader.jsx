@@ -1,0 +1,50 @@
+import { View } from "react-native";
+import { formatCount } from "../../utils/format";
+import SelectButton from "../photos/SelectButton";
+import AppText from "../ui/AppText";
+import FilterChips from "./FilterChips";
+import FilterOffer from "./FilterOffer";
+import RecognitionStatus from "./RecognitionStatus";
+import styles from "./ResultsHeader.styles";
+import SuggestionRow from "./SuggestionRow";
+
+export default function ResultsHeader({ search, selection }) {
+  const { query, offers, suggestions } = search;
+  const { totalCount, interpretation } = search.pages.firstPage ?? {};
+
+  // A selection must not outlive the results that it was made in.
+  function changeQuery(changes) {
+    selection.selectionStore.getState().endSelection();
+    search.updateQuery(changes);
+  }
+
+  return (
+    <View>
+      <FilterChips query={query} onChange={changeQuery} />
+      {offers.map((offer) => (
+        <FilterOffer
+          key={offer.label}
+          offer={offer}
+          isApplied={offer.label === interpretation?.label}
+          onPress={() => changeQuery(offer.query)}
+        />
+      ))}
+      {totalCount > 0 && query.text !== "" && !interpretation && (
+        <SuggestionRow suggestions={suggestions} onSelect={changeQuery} />
+      )}
+      <View style={styles.statusRow}>
+        <View style={styles.status}>
+          {totalCount > 0 && (
+            <AppText role="heading" variant="heading" tone="muted">
+              {formatCount(totalCount, "photo")}
+            </AppText>
+          )}
+          <RecognitionStatus />
+        </View>
+        {totalCount > 0 && !selection.isSelecting && (
+          <SelectButton onPress={selection.startSelection} />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import { StyleSheet } from "react-native";
+import { SIZES, SPACING } from "../../theme";
+
+export default StyleSheet.create({
+  statusRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    justifyContent: "space-between",
+    minHeight: SIZES.touchTarget,
+    marginRight: -SPACING.inner,
+  },
+  status: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: SPACING.inner,
+    maxWidth: "100%",
+  },
+});

@@ -1,0 +1,43 @@
+import ConfirmSheet from "../../components/overlays/ConfirmSheet";
+import { useLibrary } from "../../context/libraryContext";
+import { openSheet } from "../../context/sheetStore";
+import { showToast, withErrorToast } from "../../context/toastStore";
+import { purgePhotos, restorePhotos, trashPhotos } from "../../library/trash";
+import { formatCount } from "../../utils/format";
+
+const countPhotos = (photoIds) => formatCount(photoIds.length, "photo");
+
+/** Each action takes `photoIds` and resolves to true if it was carried out. */
+export default function useTrashActions() {
+  const library = useLibrary();
+
+  const restoreSelection = withErrorToast(async (photoIds) => {
+    await restorePhotos(library, photoIds);
+    showToast(`${countPhotos(photoIds)} restored`);
+    return true;
+  });
+
+  const trashSelection = withErrorToast(async (photoIds) => {
+    await trashPhotos(library, photoIds);
+    showToast(`${countPhotos(photoIds)} moved to Trash`, {
+      action: { label: "Undo", onPress: () => restoreSelection(photoIds) },
+    });
+    return true;
+  });
+
+  const purgeSelection = withErrorToast(
+    async (photoIds, confirmTitle = "Delete now") => {
+      const isConfirmed = await openSheet(ConfirmSheet, {
+        title: `Delete ${countPhotos(photoIds)} for good?`,
+        message: "This can’t be undone.",
+        confirmTitle,
+      });
+      if (!isConfirmed) return false;
+      await purgePhotos(library, photoIds);
+      showToast(`${countPhotos(photoIds)} deleted`);
+      return true;
+    },
+  );
+
+  return { trashSelection, restoreSelection, purgeSelection };
+}

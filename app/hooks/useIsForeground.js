@@ -1,0 +1,15 @@
+import { useSyncExternalStore } from "react";
+import { AppState } from "react-native";
+
+function subscribeToAppState(listener) {
+  const subscription = AppState.addEventListener("change", listener);
+  return () => subscription.remove();
+}
+
+/** iOS's "inactive" state, as under a permission prompt, counts as foreground. */
+export default function useIsForeground() {
+  return useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState !== "background",
+  );
+}
