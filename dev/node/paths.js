@@ -1,0 +1,10 @@
+import path from "node:path";
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, "../..");
+export const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, "dev");
+export const CACHE_DIRECTORY = path.join(ROOT_DIRECTORY, ".cache");
+
+/** npm runs scripts in the package root, not where the user typed the path. */
+export function resolveArgumentPath(argument) {
+  return path.resolve(process.env.INIT_CWD ?? ".", argument);
+}
