@@ -57,6 +57,7 @@ export const SIZES = {
   field: 48,
   row: 56,
   shutter: 80,
+  recentTile: 80,
   smallTile: 88,
   largeTile: 136,
   photoInfo: 190,
@@ -80,7 +81,7 @@ export const FONTS = {
 // As in the system's own type scale, headings grow less than body text.
 export const TYPOGRAPHY = {
   largeTitle: { fontFamily: FONTS.bold, fontSize: 30, maxScale: 1.5 },
-  title: { fontFamily: FONTS.bold, fontSize: 20, maxScale: 2 },
+  title: { fontFamily: FONTS.bold, fontSize: 20, maxScale: 2.4 },
   heading: { fontFamily: FONTS.semibold, fontSize: 16, maxScale: 2.4 },
   strong: { fontFamily: FONTS.semibold, fontSize: 15 },
   body: { fontFamily: FONTS.regular, fontSize: 15 },

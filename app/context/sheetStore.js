@@ -1,6 +1,7 @@
 import { createContext } from "react";
 import { Keyboard } from "react-native";
 import { create } from "zustand";
+import { hideToast } from "./toastStore";
 
 // A closed sheet stays mounted for this long: it animates out, and it blocks
 // the second tap of a double tap from reaching the screen below.
@@ -57,6 +58,7 @@ export function presentSheet(Content, props) {
   }
 
   Keyboard.dismiss();
+  hideToast();
   updateSheets((sheets) => [
     ...sheets,
     { key, Content, props, openerRef, closeSheet },

@@ -6,7 +6,7 @@ export default function useGridLayout(minTileWidth) {
   const { width, fontScale } = useDisplay();
   const rowWidth = width - 2 * SPACING.margin + SPACING.gap;
   const minColumnWidth =
-    minTileWidth * Math.sqrt(Math.max(1, fontScale)) + SPACING.gap;
+    minTileWidth * Math.cbrt(Math.max(1, fontScale)) + SPACING.gap;
   const columnCount = Math.max(1, Math.floor(rowWidth / minColumnWidth));
   return { columnCount, tileWidth: rowWidth / columnCount - SPACING.gap };
 }

@@ -9,6 +9,7 @@ import Button from "../components/ui/Button";
 import Screen from "../components/ui/Screen";
 import SectionTitle from "../components/ui/SectionTitle";
 import Spinner from "../components/ui/Spinner";
+import { useDisplay } from "../context/displayContext";
 import useAddFolder from "../hooks/actions/useAddFolder";
 import useGridLayout from "../hooks/useGridLayout";
 import useInterruptedPick from "../hooks/useInterruptedPick";
@@ -23,6 +24,7 @@ export default function HomeScreen({ navigation }) {
   const folders = summary?.folders ?? [];
   const addFolder = useAddFolder(folders);
   const { columnCount, tileWidth } = useGridLayout(SIZES.largeTile);
+  const { isLargeText } = useDisplay();
   useInterruptedPick();
 
   const renderRow = ({ item }) => (
@@ -48,7 +50,9 @@ export default function HomeScreen({ navigation }) {
             renderItem={renderRow}
             keyExtractor={([folder]) => folder.id}
             maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={
+              isLargeText ? styles.content : styles.contentUnderButton
+            }
             ListHeaderComponent={
               <>
                 <HomeOverview summary={summary} tileWidth={tileWidth} />
@@ -62,15 +66,17 @@ export default function HomeScreen({ navigation }) {
         ) : (
           <Spinner />
         )}
-        <LinearGradient
-          colors={[COLORS.transparent, COLORS.background]}
-          style={styles.fade}
-        />
+        {!isLargeText && (
+          <LinearGradient
+            colors={[COLORS.transparent, COLORS.background]}
+            style={styles.fade}
+          />
+        )}
         <CaptureButton
           icon="camera"
           label="Open camera"
           onPress={() => navigation.navigate("Camera")}
-          style={styles.cameraButton}
+          style={isLargeText ? styles.dockedButton : styles.floatingButton}
         />
       </View>
     </Screen>

@@ -5,7 +5,11 @@ const DOCK_HEIGHT = SIZES.shutter + 2 * SPACING.margin;
 
 export default StyleSheet.create({
   body: { flex: 1 },
-  content: { paddingHorizontal: SPACING.margin, paddingBottom: DOCK_HEIGHT },
+  content: { paddingHorizontal: SPACING.margin },
+  contentUnderButton: {
+    paddingHorizontal: SPACING.margin,
+    paddingBottom: DOCK_HEIGHT,
+  },
   row: { flexDirection: "row", gap: SPACING.gap, paddingBottom: SPACING.gap },
   fade: {
     position: "absolute",
@@ -14,7 +18,8 @@ export default StyleSheet.create({
     height: DOCK_HEIGHT,
     pointerEvents: "none",
   },
-  cameraButton: {
+  dockedButton: { alignSelf: "center", marginVertical: SPACING.gap },
+  floatingButton: {
     position: "absolute",
     bottom: SPACING.margin,
     alignSelf: "center",

@@ -8,11 +8,11 @@
     <style>
       html {
         color-scheme: dark;
-        scrollbar-width: none;
       }
       body {
         margin: 0;
-        background: #242424;
+        overflow: hidden;
+        background: #000;
         color: #f5f5f5;
         font:
           14px system-ui,
@@ -20,9 +20,8 @@
       }
       #root {
         display: flex;
-        height: 100dvh;
+        height: calc(100dvh - 24px);
         background: #000;
-        overflow: clip;
       }
       /* A phone has no scrollbars, and never scrolls a view that clips. */
       #root * {
@@ -34,41 +33,70 @@
       #root :is(input, textarea, h1):focus {
         outline: none;
       }
-      #controls {
-        display: grid;
-        gap: 14px;
-        width: 230px;
-        padding: 24px;
-      }
-      #controls label {
-        display: grid;
-        gap: 4px;
-      }
-      #controls :is(button, select) {
-        width: 230px;
-        padding: 10px;
-        font: inherit;
-      }
       #announcer {
         position: fixed;
         top: 0;
         clip-path: inset(50%);
       }
+
+      /* In a narrow window, the bar below the app opens the controls. */
+      #controls-toggle {
+        display: block;
+        width: 120px;
+        height: 24px;
+        margin: auto;
+        padding: 10px 0;
+        border: 0;
+        background: #555 content-box;
+      }
+      #controls {
+        gap: 14px;
+        width: 230px;
+        padding: 24px;
+        border: 0;
+        background: #242424;
+      }
+      #controls:popover-open,
+      #controls label {
+        display: grid;
+      }
+      #controls :is(button, select) {
+        width: 230px;
+        margin-top: 4px;
+        padding: 10px;
+        font: inherit;
+      }
+
       @media (min-width: 700px) {
         body {
           display: flex;
           align-items: center;
           justify-content: center;
+          background: #242424;
         }
         #root {
           width: 390px;
+          height: 100dvh;
+        }
+        #controls-toggle {
+          display: none;
+        }
+        #controls {
+          position: static;
+          display: grid;
+          margin: 0;
         }
       }
     </style>
   </head>
   <body>
     <main id="root"></main>
-    <aside id="controls"></aside>
+    <button
+      id="controls-toggle"
+      popovertarget="controls"
+      title="Developer controls"
+    ></button>
+    <aside id="controls" popover></aside>
     <div id="announcer" role="status"></div>
   </body>
 </html>

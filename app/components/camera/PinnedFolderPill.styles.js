@@ -17,6 +17,7 @@ export default StyleSheet.create({
     minHeight: SIZES.touchTarget,
     paddingHorizontal: SPACING.inner,
     paddingVertical: SPACING.tight,
+    borderRadius: RADII.sheet,
   },
   text: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import { formatInteger } from "../../utils/format";
 import { getFolderLabel } from "../../utils/labels";
+import Icon from "../ui/Icon";
 import ListRow from "../ui/ListRow";
 import FolderBadge from "./FolderBadge";
 import styles from "./FolderOption.styles";
@@ -12,6 +13,7 @@ export default function FolderOption({
   tag,
   onPress,
 }) {
+  const tone = isChecked ? "accent" : "muted";
   return (
     <ListRow
       role={role}
@@ -22,7 +24,16 @@ export default function FolderOption({
       title={folder.name}
       subtitle={folder.hidden ? "Hidden" : null}
       value={tag ?? formatInteger(folder.photoCount)}
-      valueTone={isChecked ? "accent" : "muted"}
+      valueTone={tone}
+      trailing={
+        role === "checkbox" && (
+          <Icon
+            name={isChecked ? "checkmark-circle" : "ellipse"}
+            tone={tone}
+            isFilled={isChecked}
+          />
+        )
+      }
       style={[styles.option, isChecked && styles.checked]}
     />
   );

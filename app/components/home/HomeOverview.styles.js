@@ -8,7 +8,7 @@ export default StyleSheet.create({
     alignItems: "flex-start",
     paddingHorizontal: SPACING.margin,
   },
-  recentTile: { width: SIZES.smallTile },
+  recentTile: { width: SIZES.recentTile },
   shortcuts: {
     flexDirection: "row",
     flexWrap: "wrap",

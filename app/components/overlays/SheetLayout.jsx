@@ -8,8 +8,8 @@ const MAX_LIST_HEIGHT_RATIO = 0.5;
 const INITIAL_ITEM_COUNT = 6;
 
 /**
- * Scrolls `children` and then `items`. `heading`, `pinnedContent` and `footer`
- * stay in view, except at large text sizes.
+ * Scrolls `children` and then `items`. `pinnedContent` stays in view, as do
+ * `heading` and `footer` except at large text sizes.
  */
 export default function SheetLayout({
   heading,
@@ -27,6 +27,7 @@ export default function SheetLayout({
   const footerView = footer ? (
     <View style={styles.footer}>{footer}</View>
   ) : null;
+  const isHeadingPinned = !isLargeText || Boolean(pinnedContent);
   const hasLimitedHeight = items?.length > 0 && !isLargeText;
 
   return (
@@ -34,8 +35,8 @@ export default function SheetLayout({
       <GestureDetector gesture={createDragGesture()}>
         <View collapsable={false} style={styles.top}>
           <View style={styles.grabber} />
-          {!isLargeText && heading}
-          {!isLargeText && pinnedContent}
+          {isHeadingPinned && heading}
+          {pinnedContent}
         </View>
       </GestureDetector>
       <GestureDetector gesture={createDragGesture().enabled(!isScrollable)}>
@@ -62,8 +63,7 @@ export default function SheetLayout({
             contentContainerStyle={styles.content}
             ListHeaderComponent={
               <View style={styles.children}>
-                {isLargeText && heading}
-                {isLargeText && pinnedContent}
+                {!isHeadingPinned && heading}
                 {children}
               </View>
             }

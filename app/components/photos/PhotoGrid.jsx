@@ -72,7 +72,9 @@ export default function PhotoGrid({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
-      ListEmptyComponent={photos ? emptyState : <Spinner />}
+      ListEmptyComponent={
+        <View style={styles.empty}>{photos ? emptyState : <Spinner />}</View>
+      }
     />
   );
 }

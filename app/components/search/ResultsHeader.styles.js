@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { SIZES, SPACING } from "../../theme";
+import { SPACING } from "../../theme";
 
 export default StyleSheet.create({
   statusRow: {
@@ -8,7 +8,6 @@ export default StyleSheet.create({
     alignItems: "center",
     alignContent: "center",
     justifyContent: "space-between",
-    minHeight: SIZES.touchTarget,
     marginRight: -SPACING.inner,
   },
   status: {
@@ -17,5 +16,6 @@ export default StyleSheet.create({
     alignItems: "baseline",
     columnGap: SPACING.inner,
     maxWidth: "100%",
+    paddingVertical: SPACING.inner,
   },
 });

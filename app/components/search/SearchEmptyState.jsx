@@ -12,14 +12,12 @@ export default function SearchEmptyState({ search }) {
       />
     );
   }
-  const hasWayForward = suggestions.length > 0 || clearFilters;
+  const message =
+    suggestions.length > 0
+      ? "Did you mean:"
+      : "Try fewer words, or just the start of one.";
   return (
-    <StatusPanel
-      title="No matches."
-      message={
-        hasWayForward ? null : "Try fewer words, or just the start of one."
-      }
-    >
+    <StatusPanel title="No matches." message={message}>
       {suggestions.map(({ label, text }) => (
         <Button
           key={text}

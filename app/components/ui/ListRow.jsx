@@ -5,7 +5,7 @@ import Icon from "./Icon";
 import styles from "./ListRow.styles";
 import Touchable from "./Touchable";
 
-/** At large text sizes the title takes a full line and the rest wraps below. */
+/** At large text sizes the text takes a full line below the icon and value. */
 export default function ListRow({
   title,
   subtitle,
@@ -20,32 +20,40 @@ export default function ListRow({
   ...props
 }) {
   const { isLargeText } = useDisplay();
-  const rowLabel = label ?? [title, value, subtitle].filter(Boolean).join(", ");
   const rowStyle = [styles.row, isLargeText && styles.wrappedRow, style];
+  const text = (
+    <View style={isLargeText ? styles.fullLine : styles.text}>
+      <AppText variant="strong" tone={tone}>
+        {title}
+      </AppText>
+      {subtitle && (
+        <AppText variant="caption" tone="muted">
+          {subtitle}
+        </AppText>
+      )}
+    </View>
+  );
+  const isIconShown = icon && Boolean(!isLargeText || value || trailing);
   const content = (
     <>
-      {leading}
-      {icon && !isLargeText && <Icon name={icon} tone={tone} />}
-      <View style={isLargeText ? styles.fullLine : styles.text}>
-        <AppText variant="strong" tone={tone}>
-          {title}
-        </AppText>
-        {subtitle && (
-          <AppText variant="caption" tone="muted">
-            {subtitle}
-          </AppText>
-        )}
-      </View>
+      {isIconShown ? <Icon name={icon} tone={tone} /> : leading}
+      {!isLargeText && text}
       {value && (
         <AppText variant="small" tone={valueTone} style={styles.value}>
           {value}
         </AppText>
       )}
       {trailing}
+      {isLargeText && text}
     </>
   );
   return props.onPress ? (
-    <Touchable label={rowLabel} style={rowStyle} {...props}>
+    <Touchable
+      label={label ?? title}
+      accessibilityHint={label ? undefined : subtitle}
+      style={rowStyle}
+      {...props}
+    >
       {content}
     </Touchable>
   ) : (

@@ -11,6 +11,7 @@ export default StyleSheet.create({
   },
   wrappedRow: {
     flexWrap: "wrap",
+    justifyContent: "space-between",
     rowGap: SPACING.tight,
     paddingHorizontal: SPACING.gap,
   },

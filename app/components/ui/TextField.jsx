@@ -19,7 +19,7 @@ export default function TextField({
   ...props
 }) {
   // iOS misplaces single-line input text that has a line height.
-  const { fontFamily, fontSize } = useTextStyle("body", MAX_SCALE);
+  const { lineHeight, ...fontStyle } = useTextStyle("body", MAX_SCALE);
   useAnnouncement(errorMessage);
   return (
     <View style={[styles.container, style]}>
@@ -32,13 +32,13 @@ export default function TextField({
           selectionColor={COLORS.accent}
           keyboardAppearance="dark"
           allowFontScaling={false}
-          style={[styles.input, { fontFamily, fontSize }, inputStyle]}
+          style={[styles.input, fontStyle, inputStyle]}
           {...props}
         />
         {trailing}
       </View>
       {errorMessage && (
-        <AppText variant="small" tone="danger">
+        <AppText variant="small" tone="danger" maxScale={MAX_SCALE}>
           {errorMessage}
         </AppText>
       )}

@@ -31,7 +31,7 @@ export default function TitleBar({
             role="heading"
             variant="heading"
             maxScale={COMPACT_MAX_SCALE}
-            numberOfLines={2}
+
             style={isCentered && styles.centered}
           >
             {title}

@@ -37,6 +37,8 @@ export default function useCaptureFlow(session) {
     setIsExposing(true);
     setPressCount((count) => count + 1);
     impactAsync(ImpactFeedbackStyle.Light);
+    // The previous capture's "Saved" must not be read as this one's.
+    hideToast();
     const picture = await session.capturePicture().catch(showCameraError);
     isLocked.current = false;
     setIsExposing(false);
@@ -55,7 +57,6 @@ export default function useCaptureFlow(session) {
     const picture = await exposePicture();
     if (!picture) return;
     const capture = captureQueue.enqueueCapture(picture, INBOX.id);
-    hideToast();
     setStill({ capture, isFiled: false });
     const choice = await promptForChoice(capture);
     setStill({ capture, isFiled: true });
