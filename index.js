@@ -1,6 +1,7 @@
 import { registerRootComponent } from "expo";
 import { useWindowDimensions } from "react-native";
 import App from "./app/App";
+import { requestPicture } from "./app/device/camera";
 import { openConnection } from "./app/device/connection";
 import * as exportTarget from "./app/device/exportTarget";
 import * as files from "./app/device/files";
@@ -19,6 +20,7 @@ const SERVICES = {
   photoLibrary,
   picker,
   recognize,
+  requestPicture,
   shareFiles,
   system,
 };

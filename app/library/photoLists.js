@@ -1,86 +1,43 @@
-import sql, { empty, join, raw } from "sql-template-tag";
+import sql, { raw } from "sql-template-tag";
 import { compilePhotoQuery } from "../search/photoQuery";
 import { createSnippet } from "../search/snippets";
-import { castInteger } from "../utils/sqlValues";
 import { parseWordBoxes } from "./recognition/layout";
 
 export const PAGE_SIZE = 60;
 
-// `maxCount` truncates a list to its first photos.
 export const RECENT_QUERY = { skipHidden: true, maxCount: 12 };
 export const CAPTURES_QUERY = { source: "camera", skipHidden: true };
 export const STARRED_QUERY = { starred: true };
 export const TRASH_QUERY = { trashed: true, sortBy: "deletedAt" };
 
-const FORWARD = { comparison: "<", order: "DESC" };
-const BACKWARD = { comparison: ">", order: "ASC" };
-
-const LIST_COLUMNS = raw(
-  [
-    "captureOrder",
-    "id",
-    "fileUri",
-    "thumbUri",
-    "capturedDay",
-    "addedAt",
-    "deletedAt",
-    "starred",
-    "note",
-    "ocrText",
-  ]
-    .map((column) => `photos.${column}`)
-    .join(),
-);
-
 const FOLDER_NAME = sql`(SELECT name FROM folders WHERE folders.id = folderId) AS folderName`;
+const LIST_COLUMNS = sql`
+  captureOrder, id, fileUri, thumbUri, capturedDay, photos.addedAt,
+  photos.deletedAt, starred, note, ocrText, ${FOLDER_NAME}`;
+const RESULT_COLUMNS = sql`
+  ${LIST_COLUMNS},
+  (SELECT tokens FROM searchIndex WHERE captureOrder = page.captureOrder) AS tokens`;
 
-/** Returns a FROM clause of the keys beyond the photo `cursor`, if given. */
-function compileKeyRange({ keys, keyColumns }, cursor, { comparison }) {
-  if (!cursor) return sql`(${keys})`;
-  const cursorKey = join(
-    keyColumns.map((column) => castInteger(cursor[column])),
-  );
-  return sql`(${keys}) WHERE (${raw(keyColumns.join())}) ${raw(comparison)} (${cursorKey})`;
-}
-
-function compilePage(
-  compiled,
-  { cursor, direction = FORWARD, limit, columns },
-) {
-  const orderBy = (prefix) =>
-    raw(
-      compiled.keyColumns
-        .map((column) => `${prefix}${column} ${direction.order}`)
-        .join(),
-    );
-  const tokenJoin =
-    compiled.prefixes.length > 0
-      ? sql`CROSS JOIN searchIndex USING (captureOrder)`
-      : empty;
+function selectPhotos({ selectKeys, keyColumns }, columns, range) {
+  const order = keyColumns.map((column) => `page.${column} DESC`);
   return sql`
-    SELECT ${columns}, ${FOLDER_NAME} FROM (
-      SELECT * FROM ${compileKeyRange(compiled, cursor, direction)}
-      ORDER BY ${orderBy("")} LIMIT ${limit}
-    ) AS page CROSS JOIN photos USING (captureOrder) ${tokenJoin}
-    ORDER BY ${orderBy("page.")}`;
+    SELECT ${columns}
+    FROM (${selectKeys(range)}) AS page CROSS JOIN photos USING (captureOrder)
+    ORDER BY ${raw(order.join())}`;
 }
 
-async function countKeys(reader, keyRange, maxCount) {
-  const keys = maxCount
-    ? sql`(SELECT 1 FROM ${keyRange} LIMIT ${maxCount})`
-    : keyRange;
+/** Counts the photos of a list, or only those before `range.cursor`. */
+async function countKeys(reader, { selectKeys }, range) {
   const { keyCount } = await reader.readRow(
-    sql`SELECT count(*) AS keyCount FROM ${keys}`,
+    sql`SELECT count(*) AS keyCount FROM (${selectKeys({ ...range, isReversed: true })})`,
   );
   return keyCount;
 }
 
 export function countPhotos({ database }, query) {
-  return countKeys(
-    database,
-    sql`(${compilePhotoQuery(query).keys})`,
-    query.maxCount,
-  );
+  return countKeys(database, compilePhotoQuery(query), {
+    limit: query.maxCount,
+  });
 }
 
 /**
@@ -90,21 +47,21 @@ export function countPhotos({ database }, query) {
 export function listPhotoPage({ database }, query, cursor) {
   const compiled = compilePhotoQuery(query);
   const hasText = compiled.prefixes.length > 0;
-  const columns = hasText ? sql`${LIST_COLUMNS}, tokens` : LIST_COLUMNS;
+  const range = { cursor, limit: query.maxCount ?? PAGE_SIZE };
   return database.readSnapshot(async (reader) => {
-    const limit = query.maxCount ?? PAGE_SIZE;
     const photos = await reader.readRows(
-      compilePage(compiled, { cursor, limit, columns }),
+      selectPhotos(compiled, hasText ? RESULT_COLUMNS : LIST_COLUMNS, range),
     );
     if (hasText) {
-      for (const photo of photos)
+      for (const photo of photos) {
         photo.snippet = createSnippet(photo, compiled.prefixes);
+      }
     }
     if (cursor) return { query, photos };
     const totalCount =
       photos.length < PAGE_SIZE
         ? photos.length
-        : await countKeys(reader, sql`(${compiled.keys})`);
+        : await countKeys(reader, compiled);
     return { query, photos, totalCount };
   });
 }
@@ -119,14 +76,12 @@ export async function getLastCapture(library) {
 
 /** Returns the id of every photo that matches `query`, in list order. */
 export async function listPhotoIds({ database }, query) {
-  const limit = query.maxCount ?? -1;
-  const page = compilePage(compilePhotoQuery(query), {
-    limit,
-    columns: raw("id"),
+  const rows = selectPhotos(compilePhotoQuery(query), sql`id`, {
+    limit: query.maxCount,
   });
   // One JSON value crosses the native boundary faster than 50,000 rows.
   const { ids } = await database.readRow(
-    sql`SELECT json_group_array(id) AS ids FROM (${page})`,
+    sql`SELECT json_group_array(id) AS ids FROM (${rows})`,
   );
   return JSON.parse(ids);
 }
@@ -144,35 +99,26 @@ export function getPhotoInList({ database }, query, photoId) {
       FROM photos LEFT JOIN wordBoxes ON photoId = id WHERE id = ${photoId}`);
     if (!row) return null;
 
-    const readNeighbor = (direction) =>
+    const readNeighbor = (isReversed) =>
       reader.readRow(
-        compilePage(compiled, {
+        selectPhotos(compiled, sql`id, fileUri, thumbUri, width, height`, {
           cursor: row,
-          direction,
+          isReversed,
           limit: 1,
-          columns: raw("photos.*"),
         }),
       );
-    const precedingCount = await countKeys(
-      reader,
-      compileKeyRange(compiled, row, BACKWARD),
-    );
-    const ownCount = await countKeys(
-      reader,
-      sql`(${compiled.keys}) WHERE captureOrder = ${castInteger(row.captureOrder)}`,
-    );
-    const totalCount = await countKeys(
-      reader,
-      sql`(${compiled.keys})`,
-      query.maxCount,
-    );
+    const precedingCount = await countKeys(reader, compiled, { cursor: row });
+    const ownCount = await countKeys(reader, compiled, { onlyPhoto: row });
+    const totalCount = await countKeys(reader, compiled, {
+      limit: query.maxCount,
+    });
     const { boxes, ...photo } = row;
     return {
       photo: { ...photo, wordBoxes: parseWordBoxes(boxes) },
-      previous: await readNeighbor(BACKWARD),
+      previous: await readNeighbor(true),
       next:
         precedingCount + ownCount < totalCount
-          ? await readNeighbor(FORWARD)
+          ? await readNeighbor(false)
           : null,
       position: ownCount > 0 ? precedingCount + 1 : null,
       totalCount,

@@ -1,16 +1,18 @@
 import { hasFilters } from "../search/photoQuery";
 import { listSuggestions } from "../search/suggestions";
 import { parseTextQuery } from "../search/textQuery";
-import { parseTypedFilters } from "../search/typedFilters";
+import {
+  parseTypedFilters,
+  readMentionedFolders,
+} from "../search/typedFilters";
 import { formatDayRange, getDeviceDay } from "../utils/dates";
-import { listFolders } from "./folders";
 import { countPhotos, listPhotoPage } from "./photoLists";
 
 const MAX_OFFER_COUNT = 3;
 
 /** Lists the readings of `query` in which typed words become filters. */
 async function listInterpretations(library, query) {
-  const folders = await listFolders(library);
+  const folders = await readMentionedFolders(library.database, query.text);
   const interpretations = new Map();
   for (const { folder, dateRange, text } of parseTypedFilters(
     query.text,

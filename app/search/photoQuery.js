@@ -9,9 +9,10 @@
  *   source      "camera" or "import"
  *   skipHidden  no photos of hidden folders
  *   trashed     the Trash instead of the library
+ *   maxCount    truncates the list to its first photos
  *   sortBy      "addedAt" or "deletedAt"; capture order by default and with text
  */
-import sql, { empty, join, raw } from "sql-template-tag";
+import sql, { join, raw } from "sql-template-tag";
 import { DAY_MS, parseDay } from "../utils/dates";
 import { castInteger } from "../utils/sqlValues";
 import { parseTextQuery } from "./textQuery";
@@ -35,25 +36,29 @@ function compileFilters({ folderIds, dateRange, starred, source, skipHidden }) {
   ].filter(Boolean);
 }
 
-function selectFilteredKeys(query, keyColumns) {
+function compileCursor(keyColumns, cursor, isReversed) {
+  const cursorKey = join(
+    keyColumns.map((column) => castInteger(cursor[column])),
+  );
+  return sql`(${raw(keyColumns.join())}) ${raw(isReversed ? ">" : "<")} (${cursorKey})`;
+}
+
+function selectFilteredKeys(query, keyColumns, keyConditions) {
   const trashCondition = query.trashed
     ? sql`deletedAt IS NOT NULL`
     : sql`deletedAt IS NULL`;
-  const conditions = join([trashCondition, ...compileFilters(query)], " AND ");
-  return sql`SELECT ${raw(keyColumns.join())} FROM photos WHERE ${conditions}`;
+  const conditions = [
+    trashCondition,
+    ...compileFilters(query),
+    ...keyConditions,
+  ];
+  return sql`SELECT ${raw(keyColumns.join())} FROM photos WHERE ${join(conditions, " AND ")}`;
 }
 
-function selectMatchingKeys(query, expression) {
-  // The unary plus stops SQLite from repeating the FTS query for each rowid.
-  const filterCondition = hasFilters(query)
-    ? sql`AND +rowid IN (${selectFilteredKeys(query, ["captureOrder"])})`
-    : empty;
-  const orderBounds = query.dateRange
-    ? sql`AND ${compileOrderBounds(query.dateRange)}`
-    : empty;
-  return sql`
-    SELECT rowid AS captureOrder FROM searchTerms
-    WHERE searchTerms MATCH ${expression} ${orderBounds} ${filterCondition}`;
+function selectMatchingKeys({ dateRange }, expression, keyConditions) {
+  const conditions = [sql`searchTerms MATCH ${expression}`, ...keyConditions];
+  if (dateRange) conditions.push(compileOrderBounds(dateRange));
+  return sql`SELECT rowid AS captureOrder FROM searchTerms WHERE ${join(conditions, " AND ")}`;
 }
 
 export function hasFilters(query) {
@@ -61,8 +66,9 @@ export function hasFilters(query) {
 }
 
 /**
- * Returns `keys`, a SELECT of the matching photos' `keyColumns`, which are
- * unique and sort the list when descending; and the text's `prefixes`.
+ * Returns the text's `prefixes`, and `selectKeys`, which builds a SELECT of the
+ * matching photos' `keyColumns` in list order. Its options restrict that to
+ * the `onlyPhoto`, or to `limit` photos after (if `isReversed`, before) `cursor`.
  */
 export function compilePhotoQuery(query) {
   const { expression, prefixes } = parseTextQuery(query.text);
@@ -70,20 +76,43 @@ export function compilePhotoQuery(query) {
     query.sortBy && !expression
       ? [query.sortBy, "captureOrder"]
       : ["captureOrder"];
-  const keys = expression
-    ? selectMatchingKeys(query, expression)
-    : selectFilteredKeys(query, keyColumns);
-  return { keys, keyColumns, prefixes };
+
+  function selectKeys({ onlyPhoto, cursor, isReversed, limit } = {}) {
+    const conditions = [
+      onlyPhoto && sql`captureOrder = ${castInteger(onlyPhoto.captureOrder)}`,
+      cursor && compileCursor(keyColumns, cursor, isReversed),
+    ].filter(Boolean);
+    const selects = [
+      expression && selectMatchingKeys(query, expression, conditions),
+      (!expression || hasFilters(query)) &&
+        selectFilteredKeys(query, keyColumns, conditions),
+    ].filter(Boolean);
+    const order = keyColumns.map(
+      (column) => `${column} ${isReversed ? "ASC" : "DESC"}`,
+    );
+    const keys = sql`${join(selects, " INTERSECT ")} ORDER BY ${raw(order.join())}`;
+    // A subquery keeps its ORDER BY only if it has a LIMIT, and INTERSECT needs
+    // the order to merge its two indexes.
+    return limit || selects.length > 1
+      ? sql`${keys} LIMIT ${limit ?? -1}`
+      : keys;
+  }
+
+  return { prefixes, keyColumns, selectKeys };
 }
 
 /** Returns the first `limit` of `texts` that match a photo under the filters. */
 export async function filterMatchingTexts(database, query, texts, limit) {
   if (texts.length === 0) return [];
   const expressions = texts.map((text) => parseTextQuery(text).expression);
+  // The unary plus stops SQLite from repeating the FTS query for each rowid.
+  const conditions = hasFilters(query)
+    ? [sql`+rowid IN (${selectFilteredKeys(query, ["captureOrder"], [])})`]
+    : [];
   const rows = await database.readRows(sql`
     SELECT candidate.key AS textIndex
     FROM json_each(${JSON.stringify(expressions)}) AS candidate
-    WHERE EXISTS (${selectMatchingKeys(query, raw("candidate.value"))})
+    WHERE EXISTS (${selectMatchingKeys(query, raw("candidate.value"), conditions)})
     LIMIT ${limit}`);
   return rows.map(({ textIndex }) => texts[textIndex]);
 }

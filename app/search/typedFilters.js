@@ -1,3 +1,4 @@
+import sql from "sql-template-tag";
 import { parseDatePhrase } from "./datePhrases";
 import { foldText } from "./folding";
 import { normalizeWord } from "./segments";
@@ -48,6 +49,14 @@ function matchFolders(folders, phrase) {
     return exactMatches;
   }
   return folders.filter(({ searchName }) => searchName.startsWith(typedName));
+}
+
+/** Reads only the folders whose name could occur in `text`. */
+export function readMentionedFolders(database, text) {
+  return database.readRows(sql`
+    SELECT id, name, searchName FROM folders
+    WHERE instr(${normalizeWord(text)}, substr(searchName, 1, ${MIN_FOLDER_PREFIX_LENGTH}))
+    ORDER BY sortIndex`);
 }
 
 /**

@@ -1,4 +1,5 @@
 import { PORTABLE_SERVICES } from "../../app/services";
+import { requestPicture } from "./camera";
 import { openConnection } from "./connection";
 import { exportTarget, photoLibrary, shareFiles } from "./downloads";
 import * as files from "./files";
@@ -11,6 +12,7 @@ export const SERVICES = {
   files,
   openConnection,
   recognize,
+  requestPicture,
   picker,
   exportTarget,
   photoLibrary,

@@ -1,3 +1,5 @@
+import { selectRows } from "../public/workers/selectRows";
+
 // Node's own loader, because Jest's cannot load this ES module.
 const loadModule = process
   .getBuiltinModule("node:module")
@@ -14,7 +16,8 @@ export async function openMemoryConnection(databaseBytes) {
     const { length } = databaseBytes;
     const flags =
       capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_RESIZEABLE;
-    const pointer = wasm.allocFromTypedArray(databaseBytes);
+    const pointer = wasm.alloc(length);
+    wasm.heap8u().set(databaseBytes, pointer);
     database.checkRc(
       capi.sqlite3_deserialize(
         database,
@@ -26,8 +29,7 @@ export async function openMemoryConnection(databaseBytes) {
       ),
     );
   }
-  const executeSql = async (sql, values) =>
-    database.selectObjects(sql, values?.length ? values : undefined);
+  const executeSql = async (sql, values) => selectRows(database, sql, values);
   return {
     execAsync: executeSql,
     runAsync: executeSql,

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 const STEP_COUNT = 12;
 const STEP_MS = 16;
+const REST_MS = 120;
 const LONG_PRESS_MS = 900;
 
 /** Moves fingers along `paths` of `[from, to]` points with real touch events. */
@@ -22,6 +23,8 @@ async function moveFingers(page, paths, holdMs = 0) {
     await dispatchTouch("touchMove", getPoints(step / STEP_COUNT));
     await sleep(STEP_MS);
   }
+  // Lifting while moving starts a fling, and Chromium drops the tap that ends it.
+  await sleep(REST_MS);
   await dispatchTouch("touchEnd", []);
   await session.detach();
 }

@@ -33,7 +33,7 @@ export default function CapturedStill({
 
   // Frees the native bitmap once it is neither on screen nor being saved.
   useEffect(
-    () => () => void capture.saved.then(() => capture.picture.release?.()),
+    () => () => void capture.saved.then(() => capture.picture.release()),
     [capture],
   );
 

@@ -1,5 +1,6 @@
 import { expose } from "/vendor/comlink.mjs";
 import initializeSqlite from "/vendor/sqlite3.mjs";
+import { selectRows } from "./selectRows.js";
 
 const DATABASE_PATH = "/tansu.db";
 const LOCK_TIMEOUT_MS = 5000;
@@ -26,13 +27,7 @@ async function openDatabase() {
 }
 
 function executeSql(sql, values) {
-  const bind = values?.length ? values : undefined;
-  return database.exec({
-    sql,
-    bind,
-    rowMode: "object",
-    returnValue: "resultRows",
-  });
+  return selectRows(database, sql, values);
 }
 
 async function replaceDatabase(url) {
