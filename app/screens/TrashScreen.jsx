@@ -23,7 +23,8 @@ export default function TrashScreen() {
   const library = useLibrary();
   const pages = usePhotoPages(TRASH_QUERY);
   const selection = useSelection();
-  const { restoreSelection, purgeSelection } = useTrashActions();
+  const { restoreSelection, confirmRestore, purgeSelection } =
+    useTrashActions();
 
   const emptyTrash = withErrorToast(async () =>
     purgeSelection(await listPhotoIds(library, TRASH_QUERY), "Empty Trash"),
@@ -58,7 +59,7 @@ export default function TrashScreen() {
         pages={pages}
         selection={selection}
         selectionActions={[
-          { title: "Restore", icon: "arrow-undo", runAction: restoreSelection },
+          { title: "Restore", icon: "arrow-undo", runAction: confirmRestore },
           { title: "Delete now", icon: "trash", runAction: purgeSelection },
         ]}
         Caption={DaysLeftCaption}

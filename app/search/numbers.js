@@ -14,7 +14,7 @@ export function getAmountSpellings(text) {
   if (!isDecimal && !grouped) return null;
 
   const decimal = text.replace(",", ".").replace(/^\./, "0.");
-  if (!grouped) return [decimal, decimal, decimal];
+  if (!grouped) return [text, decimal, decimal];
 
   const [, integerPart, , fraction] = grouped;
   const digits = integerPart.replace(/[.,]/g, "");

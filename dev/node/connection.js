@@ -10,7 +10,9 @@ let sqlitePromise;
 /** Opens an in-memory database with the expo-sqlite methods that the app calls. */
 export async function openMemoryConnection(databaseBytes) {
   sqlitePromise ??= loadModule("@sqlite.org/sqlite-wasm").default();
-  const { capi, oo1, wasm } = await sqlitePromise;
+  const { capi, config, oo1, wasm } = await sqlitePromise;
+  // The library logs each failed statement in addition to throwing.
+  config.warn = () => {};
   const database = new oo1.DB();
   if (databaseBytes) {
     const { length } = databaseBytes;

@@ -22,7 +22,7 @@ export default function ImportDestination({ assetCount, onConfirm }) {
         renderItem={({ item }) => (
           <FolderOption
             folder={item}
-            isChecked={item.id === destination.id}
+            isChecked={item.id === destination?.id}
             onPress={() => setChosenFolder(item)}
           />
         )}

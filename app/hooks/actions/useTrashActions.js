@@ -5,7 +5,7 @@ import { showToast, withErrorToast } from "../../context/toastStore";
 import { purgePhotos, restorePhotos, trashPhotos } from "../../library/trash";
 import { formatCount } from "../../utils/format";
 
-const countPhotos = (photoIds) => formatCount(photoIds.length, "photo");
+const formatSelection = (photoIds) => formatCount(photoIds.length, "photo");
 
 /** Each action takes `photoIds` and resolves to true if it was carried out. */
 export default function useTrashActions() {
@@ -13,13 +13,13 @@ export default function useTrashActions() {
 
   const restoreSelection = withErrorToast(async (photoIds) => {
     await restorePhotos(library, photoIds);
-    showToast(`${countPhotos(photoIds)} restored`);
+    showToast(`${formatSelection(photoIds)} restored`);
     return true;
   });
 
   const trashSelection = withErrorToast(async (photoIds) => {
     await trashPhotos(library, photoIds);
-    showToast(`${countPhotos(photoIds)} moved to Trash`, {
+    showToast(`${formatSelection(photoIds)} moved to Trash`, {
       action: { label: "Undo", onPress: () => restoreSelection(photoIds) },
     });
     return true;
@@ -28,16 +28,26 @@ export default function useTrashActions() {
   const purgeSelection = withErrorToast(
     async (photoIds, confirmTitle = "Delete now") => {
       const isConfirmed = await openSheet(ConfirmSheet, {
-        title: `Delete ${countPhotos(photoIds)} for good?`,
+        title: `Delete ${formatSelection(photoIds)} for good?`,
         message: "This can’t be undone.",
         confirmTitle,
       });
       if (!isConfirmed) return false;
       await purgePhotos(library, photoIds);
-      showToast(`${countPhotos(photoIds)} deleted`);
+      showToast(`${formatSelection(photoIds)} deleted`);
       return true;
     },
   );
 
-  return { trashSelection, restoreSelection, purgeSelection };
+  async function confirmRestore(photoIds) {
+    const isConfirmed = await openSheet(ConfirmSheet, {
+      title: `Restore ${formatSelection(photoIds)}?`,
+      message: "Each goes back to its folder, or to the Inbox if that is gone.",
+      variant: "primary",
+      confirmTitle: "Restore",
+    });
+    return isConfirmed && restoreSelection(photoIds);
+  }
+
+  return { trashSelection, restoreSelection, confirmRestore, purgeSelection };
 }
