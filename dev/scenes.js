@@ -37,7 +37,7 @@ const EMPTY_SCENES = [
   ["home", async () => {}],
   ["inbox", pressButtons(/^Inbox/)],
   ["starred", pressButtons("Back", /^Starred/)],
-  ["search", pressButtons("Back", "Search")],
+  ["search", pressButtons("Back", /^Search/)],
   ["trash", pressButtons("Back", "Menu", "Trash")],
   ["manage-folders", pressButtons("Back", "Menu", "Manage Folders")],
   ["settings", pressButtons("Back", "Menu", "Settings")],
@@ -76,7 +76,7 @@ const FULL_SCENES = [
     "export-progress",
     async (app) => {
       await app.setDiskMode("hang");
-      await app.pressButtons("Export everything");
+      await app.pressButtons(/^Export everything/);
     },
   ],
   [

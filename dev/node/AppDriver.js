@@ -62,7 +62,7 @@ export default class AppDriver {
   }
 
   async openSearch(text) {
-    await this.pressButtons("Search");
+    await this.pressButtons(/^Search/);
     await this.typeQuery(text);
   }
 

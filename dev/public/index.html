@@ -8,6 +8,7 @@
     <style>
       html {
         color-scheme: dark;
+        overscroll-behavior: none;
       }
       body {
         margin: 0;
@@ -29,6 +30,11 @@
       }
       #root > * {
         overflow: clip;
+      }
+      /* As on a phone, a screen below the top one keeps its layout. */
+      #root [style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
       }
       #root :is(input, textarea, h1):focus {
         outline: none;

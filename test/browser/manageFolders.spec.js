@@ -48,7 +48,7 @@ test("a folder's name, icon and color can be changed", async ({ app }) => {
   await app.getByRole("radio", "Bicycle").tap();
   await app.getByRole("radio", "Teal").tap();
   await app.pressButtons("Save");
-  await app.getButton("Bikes folder, 0 photos").waitFor();
+  await app.getButton("Bikes, 0 photos").waitFor();
   expect(
     await app.callAutomation(
       "runSql",

@@ -63,7 +63,7 @@ test.describe("in a small library", () => {
   test("the folder chip takes several folders, hidden ones too, without text", async ({
     app,
   }) => {
-    await app.pressButtons("Search", /^Folders filter/);
+    await app.pressButtons(/^Search/, /^Folders filter/);
     await app.getFolderOption("Gifts", "checkbox").tap();
     await app.getFolderOption("Receipts", "checkbox").tap();
     await app.pressButtons("Done");
@@ -71,7 +71,7 @@ test.describe("in a small library", () => {
   });
 
   test("a date preset filters", async ({ app }) => {
-    await app.pressButtons("Search", /^Date filter/);
+    await app.pressButtons(/^Search/, /^Date filter/);
     await app.getByRole("radio", "This month").tap();
     await expect(app.photoTiles).toHaveAccessibleName(/paint for furnace room/);
   });

@@ -11,7 +11,7 @@ test.beforeEach(async ({ app, page }) => {
 });
 
 test("a toggle outlasts a restart", async ({ app }) => {
-  const toggle = app.getByRole("switch", "Anonymous usage statistics");
+  const toggle = app.getByRole("switch", /^Anonymous usage statistics/);
   await toggle.tap();
   await expect(toggle).not.toBeChecked();
   await app.launchApp();
@@ -24,12 +24,12 @@ test("storage used is shown", async ({ app }) => {
 });
 
 test("re-running recognition shows its progress", async ({ app }) => {
-  await app.pressButtons("Re-run text recognition");
+  await app.pressButtons(/^Re-run text recognition/);
   await expect(app.getText("Reading text… 0 of 2")).toBeVisible();
 });
 
 test("Export everything has a directory for each folder", async ({ app }) => {
-  const { bytes } = await captureDownload(app, "Export everything");
+  const { bytes } = await captureDownload(app, /^Export everything/);
   const directories = Object.keys(await readZip(bytes)).map(
     (path) => path.split("/")[0],
   );

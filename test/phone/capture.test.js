@@ -47,7 +47,7 @@ test("a photo is captured, filed, recognized and found", async () => {
   await pressControls("Create and file");
   await expectText("Saved to Receipts");
 
-  await pressControls("Close camera", "Search");
+  await pressControls("Close camera", /^Search/);
   fireEvent.changeText(screen.getByRole("searchbox"), "furn");
   await expectText(/^Image text/);
   await pressControls(/^Photo, .*Receipts, FURNACE FILTER$/);
@@ -162,7 +162,7 @@ describe("with save-to-library on", () => {
     await pressControls(
       "Menu",
       "Settings",
-      "Save captures to photo library",
+      /^Save captures to photo library/,
       "Back",
     );
     await openCamera();

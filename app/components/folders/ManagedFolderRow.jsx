@@ -4,7 +4,6 @@ import { useDisplay } from "../../context/displayContext";
 import { openSheet } from "../../context/sheetStore";
 import useFolderActions from "../../hooks/actions/useFolderActions";
 import { formatCount } from "../../utils/format";
-import { getFolderLabel } from "../../utils/labels";
 import MenuSheet from "../overlays/MenuSheet";
 import Icon from "../ui/Icon";
 import IconButton from "../ui/IconButton";
@@ -30,7 +29,7 @@ export default function ManagedFolderRow({ folder, onMoveUp, onMoveDown }) {
   return (
     <View style={[styles.card, isLargeText && styles.stacked]}>
       <ListRow
-        label={getFolderLabel(folder)}
+        accessibilityHint="Edits this folder"
         leading={<FolderBadge folder={folder} />}
         title={folder.name}
         subtitle={`${formatCount(folder.photoCount, "photo")}${folder.hidden ? " · Hidden" : ""}`}

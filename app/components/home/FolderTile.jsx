@@ -8,16 +8,16 @@ import Touchable from "../ui/Touchable";
 import FolderCover from "./FolderCover";
 import styles from "./FolderTile.styles";
 
+/** One button covers the tile, and its label replaces the visible text. */
 export default function FolderTile({ folder, width, onPress }) {
   const { isLargeText } = useDisplay();
   return (
-    <Touchable
-      label={getFolderLabel(folder)}
-      onPress={onPress}
-      style={[styles.tile, { width }]}
-    >
+    <View style={[styles.tile, { width }]}>
       <FolderCover folder={folder} />
-      <View style={[styles.summary, !isLargeText && styles.inlineSummary]}>
+      <View
+        aria-hidden
+        style={[styles.summary, !isLargeText && styles.inlineSummary]}
+      >
         <FolderBadge folder={folder} />
         <View style={styles.text}>
           <AppText variant="strong" numberOfLines={isLargeText ? undefined : 2}>
@@ -28,6 +28,12 @@ export default function FolderTile({ folder, width, onPress }) {
           </AppText>
         </View>
       </View>
-    </Touchable>
+      <Touchable
+        label={getFolderLabel(folder)}
+        onPress={onPress}
+        style={styles.button}
+        pressedStyle={styles.pressed}
+      />
+    </View>
   );
 }

@@ -11,4 +11,6 @@ export default StyleSheet.create({
   summary: { gap: SPACING.gap },
   inlineSummary: { flexDirection: "row", alignItems: "center" },
   text: { flexShrink: 1 },
+  button: { position: "absolute", inset: 0, borderRadius: RADII.card },
+  pressed: { backgroundColor: COLORS.scrim },
 });

@@ -11,6 +11,8 @@ import IconButton from "../ui/IconButton";
 import Touchable from "../ui/Touchable";
 import styles from "./HomeHeader.styles";
 
+const SEARCH_LABEL = "Search text, notes, folders, dates";
+
 export default function HomeHeader() {
   const { navigate } = useNavigation();
   const { isLargeText } = useDisplay();
@@ -43,13 +45,13 @@ export default function HomeHeader() {
         />
       </View>
       <Touchable
-        label="Search"
+        label={SEARCH_LABEL}
         onPress={() => navigate("Search")}
         style={styles.searchField}
       >
         <Icon name="search" size={SIZES.mediumIcon} tone="muted" />
         <AppText tone="muted" style={styles.placeholder}>
-          {isLargeText ? "Search" : "Search text, notes, folders, dates"}
+          {isLargeText ? "Search" : SEARCH_LABEL}
         </AppText>
       </Touchable>
     </View>

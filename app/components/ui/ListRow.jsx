@@ -49,8 +49,7 @@ export default function ListRow({
   );
   return props.onPress ? (
     <Touchable
-      label={label ?? title}
-      accessibilityHint={label ? undefined : subtitle}
+      label={label ?? [title, subtitle].filter(Boolean).join(", ")}
       style={rowStyle}
       {...props}
     >

@@ -1,10 +1,8 @@
-import { Switch, View } from "react-native";
-import { COLORS } from "../../theme";
+import { View } from "react-native";
 import ListRow from "./ListRow";
 import styles from "./SwitchRow.styles";
 
-const TRACK_COLORS = { false: COLORS.faint, true: COLORS.accent };
-
+/** The whole row is the switch; a native Switch inside would be a second control. */
 export default function SwitchRow({ isOn, onChange, ...props }) {
   return (
     <ListRow
@@ -12,13 +10,8 @@ export default function SwitchRow({ isOn, onChange, ...props }) {
       isChecked={isOn}
       onPress={() => onChange(!isOn)}
       trailing={
-        <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={isOn}
-            trackColor={TRACK_COLORS}
-            thumbColor={COLORS.text}
-            activeThumbColor={COLORS.text}
-          />
+        <View style={[styles.track, isOn && styles.trackOn]}>
+          <View style={styles.thumb} />
         </View>
       }
       {...props}

@@ -11,6 +11,7 @@ export default function Touchable({
   isDisabled = false,
   onPress,
   style,
+  pressedStyle = styles.pressed,
   ...props
 }) {
   const viewRef = useRef(null);
@@ -31,7 +32,7 @@ export default function Touchable({
       style={({ pressed }) => [
         styles.target,
         style,
-        pressed && styles.pressed,
+        pressed && pressedStyle,
         isDisabled && styles.disabled,
       ]}
       {...props}

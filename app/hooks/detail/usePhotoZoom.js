@@ -17,6 +17,7 @@ const MIN_ZOOMED_SCALE = 1.05;
 /** Pinch and double-tap zoom within `geometry`; resets when `fileUri` changes. */
 export default function usePhotoZoom(geometry, fileUri) {
   const zoom = useSharedValue(IDENTITY_ZOOM);
+  const midpoint = useSharedValue(CENTER);
   const lastFocus = useSharedValue(CENTER);
   const { width, height } = geometry.viewport;
 
@@ -25,13 +26,19 @@ export default function usePhotoZoom(geometry, fileUri) {
   }, [fileUri, height, zoom]);
 
   const pinch = Gesture.Pinch()
-    .onStart(({ focalX, focalY }) => {
-      lastFocus.set({ x: focalX - width / 2, y: focalY - height / 2 });
+    // The event's own focal point jumps to the remaining finger when one lifts.
+    .onTouchesMove(({ allTouches: [first, second] }) => {
+      if (!second) return;
+      midpoint.set({
+        x: (first.x + second.x - width) / 2,
+        y: (first.y + second.y - height) / 2,
+      });
     })
-    .onChange(({ focalX, focalY, scaleChange, numberOfPointers }) => {
-      // The focal point jumps to the remaining finger when one lifts.
-      if (numberOfPointers < 2) return;
-      const focus = { x: focalX - width / 2, y: focalY - height / 2 };
+    .onStart(() => {
+      lastFocus.set(midpoint.get());
+    })
+    .onChange(({ scaleChange }) => {
+      const focus = midpoint.get();
       const { scale, x, y } = zoom.get();
       const panned = {
         scale,
