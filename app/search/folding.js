@@ -13,6 +13,7 @@ const LETTER_REPLACEMENTS = {
   ı: "i",
   ə: "e",
   ς: "σ",
+  "×": "x",
 };
 
 // Applied before NFKD, which would turn these into spaces or letters.

@@ -1,5 +1,5 @@
 import { foldText } from "./folding";
-import { getAmountSpellings } from "./numbers";
+import { getAmountSpellings, joinSplitAmount } from "./numbers";
 
 export const SEGMENT_TYPE = {
   LETTERS: "letters",
@@ -23,9 +23,14 @@ const SEGMENT = new RegExp(
   "gu",
 );
 
+const LOOKAHEAD_LENGTH = 8;
+
 /** Splits a match of NUMBER. A date such as 03.05.2021 has three parts. */
-function splitNumber(text) {
-  if (!/[.,]/.test(text)) return [{ type: SEGMENT_TYPE.INTEGER, text }];
+function splitNumber(text, followingText) {
+  if (!/[.,]/.test(text)) {
+    const dottedSpelling = joinSplitAmount(text, followingText);
+    return [{ type: SEGMENT_TYPE.INTEGER, text, dottedSpelling }];
+  }
   const spellings = getAmountSpellings(text);
   if (spellings) return [{ type: SEGMENT_TYPE.AMOUNT, text, spellings }];
   return [...text.matchAll(/\d+/g)].map((group) => ({
@@ -36,8 +41,8 @@ function splitNumber(text) {
   }));
 }
 
-function splitMatch([text, number, letters]) {
-  if (number) return splitNumber(number);
+function splitMatch([text, number, letters], followingText) {
+  if (number) return splitNumber(number, followingText);
   return [
     { type: letters ? SEGMENT_TYPE.LETTERS : SEGMENT_TYPE.UNSPACED, text },
   ];
@@ -55,8 +60,11 @@ export function splitSegments(sourceText) {
   for (const word of folded.matchAll(/\S+/g)) {
     const isInCode = /\d/.test(word[0]);
     for (const match of word[0].matchAll(SEGMENT)) {
-      for (const part of splitMatch(match)) {
-        const start = word.index + match.index + (part.offset ?? 0);
+      const matchStart = word.index + match.index;
+      const matchEnd = matchStart + match[0].length;
+      const followingText = folded.slice(matchEnd, matchEnd + LOOKAHEAD_LENGTH);
+      for (const part of splitMatch(match, followingText)) {
+        const start = matchStart + (part.offset ?? 0);
         const end = start + part.text.length;
         segments.push({
           type: part.type,
