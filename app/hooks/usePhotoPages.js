@@ -1,5 +1,6 @@
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { useLibrary } from "../context/libraryContext";
+import { runQueryTask } from "../context/queryClient";
 import { listPhotoPage, PAGE_SIZE } from "../library/photoLists";
 
 function getNextPageParam({ query, photos }) {
@@ -30,6 +31,6 @@ export default function usePhotoPages(query, loadFirstPage = listPhotoPage) {
     firstPage: data?.pages[0],
     photos: data?.pages.flatMap(({ photos }) => photos),
     isCurrent: Boolean(data) && !isPlaceholderData,
-    loadNextPage: () => hasNextPage && fetchNextPage(),
+    loadNextPage: () => hasNextPage && runQueryTask(fetchNextPage),
   };
 }

@@ -12,8 +12,6 @@ export default function useTextStyle(variant, maxScale) {
     font.fontSize * Math.min(fontScale, maxScale ?? font.maxScale ?? Infinity);
   return {
     fontFamily: font.fontFamily,
-    // Inter's contextual alternates would show the code "16x25" as "16×25".
-    fontVariant: ["no-contextual"],
     fontSize,
     lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO),
   };

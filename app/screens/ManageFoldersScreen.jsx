@@ -14,7 +14,7 @@ import { withErrorToast } from "../context/toastStore";
 import useAddFolder from "../hooks/actions/useAddFolder";
 import useFolders from "../hooks/useFolders";
 import { reorderFolders } from "../library/folders";
-import { SPACING } from "../theme";
+import { SIZES, SPACING } from "../theme";
 import { formatCount } from "../utils/format";
 import styles from "./ManageFoldersScreen.styles";
 
@@ -65,6 +65,8 @@ export default function ManageFoldersScreen() {
             }
             customHandle
             dragActivationDelay={0}
+            // The default cancels a drag that starts moving at once.
+            dragActivationFailOffset={SIZES.touchTarget}
             activeItemScale={1.02}
             overDrag="vertical"
             rowGap={SPACING.gap}

@@ -27,8 +27,17 @@ async function expectHomeFolders(app, names) {
 }
 
 test("dragging a handle reorders the folders", async ({ app, page }) => {
-  const start = await getCenter(page.getByTestId("drag-handle-School"));
-  await dragFinger(page, start, { ...start, y: 70 }, 400);
+  const locateHandle = (name) =>
+    getCenter(page.getByTestId(`drag-handle-${name}`));
+  const firstPosition = await locateHandle("Car");
+  // Retried, because the list ignores touches for 100 ms after its first layout.
+  await expect(async () => {
+    await dragFinger(page, await locateHandle("School"), {
+      ...firstPosition,
+      y: 70,
+    });
+    expect((await locateHandle("School")).y).toBeCloseTo(firstPosition.y, -1);
+  }).toPass({ timeout: 15_000 });
   await expectHomeFolders(app, ["School", "Car", "House"]);
 });
 

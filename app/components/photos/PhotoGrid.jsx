@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { useEffect, useRef } from "react";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import useGridLayout from "../../hooks/useGridLayout";
 import { SIZES } from "../../theme";
 import { buildGridRows } from "../../utils/gridRows";
@@ -25,17 +25,17 @@ export default function PhotoGrid({
   const listRef = useRef(null);
   const { columnCount, tileWidth } = useGridLayout(minTileWidth);
   const { photos, firstPage, loadNextPage } = pages;
-  const queryKey = JSON.stringify(firstPage?.query);
+  const query = firstPage?.query;
+  const queryKey = JSON.stringify(query);
 
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [queryKey]);
 
-  const openDetail = (photo) =>
-    navigation.navigate("PhotoDetail", {
-      photoId: photo.id,
-      query: firstPage.query,
-    });
+  function openDetail(photo) {
+    Keyboard.dismiss();
+    navigation.navigate("PhotoDetail", { photoId: photo.id, query });
+  }
 
   const renderRow = ({ item }) =>
     item.title ? (

@@ -11,6 +11,9 @@ import SuggestionRow from "./SuggestionRow";
 export default function ResultsHeader({ search, selection }) {
   const { query, offers, suggestions } = search;
   const { totalCount, interpretation } = search.pages.firstPage ?? {};
+  const otherOffers = offers.filter(
+    ({ label }) => label !== interpretation?.label,
+  );
 
   // A selection must not outlive the results that it was made in.
   function changeQuery(changes) {
@@ -21,11 +24,11 @@ export default function ResultsHeader({ search, selection }) {
   return (
     <View>
       <FilterChips query={query} onChange={changeQuery} />
-      {offers.map((offer) => (
+      {[interpretation, ...otherOffers].filter(Boolean).map((offer) => (
         <FilterOffer
           key={offer.label}
           offer={offer}
-          isApplied={offer.label === interpretation?.label}
+          isApplied={offer === interpretation}
           onPress={() => changeQuery(offer.query)}
         />
       ))}
