@@ -30,12 +30,10 @@ test("dragging a handle reorders the folders", async ({ app, page }) => {
   const locateHandle = (name) =>
     getCenter(page.getByTestId(`drag-handle-${name}`));
   const firstPosition = await locateHandle("Car");
-  // Retried, because the list ignores touches for 100 ms after its first layout.
+  const aboveInbox = { ...firstPosition, y: 70 };
+// Retried, because the list ignores touches for 100 ms after its first layout.
   await expect(async () => {
-    await dragFinger(page, await locateHandle("School"), {
-      ...firstPosition,
-      y: 70,
-    });
+    await dragFinger(page, await locateHandle("School"), aboveInbox, 200);
     expect((await locateHandle("School")).y).toBeCloseTo(firstPosition.y, -1);
   }).toPass({ timeout: 15_000 });
   await expectHomeFolders(app, ["School", "Car", "House"]);
