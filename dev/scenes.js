@@ -1,5 +1,5 @@
 /**
- * A tour of every screen and sheet, for the screenshots and the accessibility
+ * Scenarios that visit every screen and sheet, for screenshots and accessibility
  * tests. Each scene is `[name, enterScene(app)]` and starts where the last ended.
  */
 import { readFileSync } from "node:fs";
@@ -44,7 +44,7 @@ const EMPTY_SCENES = [
   [
     "camera-failed",
     async (app) => {
-      await app.breakCameraOnce();
+      await app.failNextCameraStart();
       await app.pressButtons("Back", "Open camera");
       await app.getButton("Try again").waitFor();
     },
@@ -200,7 +200,7 @@ const FULL_SCENES = [
   ],
 ];
 
-export const TOURS = { empty: EMPTY_SCENES, full: FULL_SCENES };
+export const SCENARIOS = { empty: EMPTY_SCENES, full: FULL_SCENES };
 
 /** Resolves once the app's DOM, animated styles included, stops changing. */
 function waitUntilIdle(page) {
@@ -221,15 +221,15 @@ function waitUntilIdle(page) {
   );
 }
 
-/** Calls `visitScene(name)` at each scene of a tour. */
-export async function runTour(app, tourName, display, visitScene) {
+/** Calls `visitScene(name)` at each scene of a scenario. */
+export async function runScenario(app, scenarioName, display, visitScene) {
   await app.page.setViewportSize(display.viewport);
-  if (tourName === "full") {
+  if (scenarioName === "full") {
     await app.callAutomation("loadSampleLibrary");
     await app.callAutomation("addFolders", [LONG_FOLDER]);
   }
   await app.launchApp({ fontScale: display.fontScale });
-  for (const [name, enterScene] of TOURS[tourName]) {
+  for (const [name, enterScene] of SCENARIOS[scenarioName]) {
     await enterScene(app);
     await waitUntilIdle(app.page);
     await visitScene(name);

@@ -1,12 +1,12 @@
 import { test } from "../test/browser/support/fixtures";
 import { ROOT_DIRECTORY } from "./node/paths";
-import { DISPLAYS, runTour, TOURS } from "./scenes";
+import { DISPLAYS, runScenario, SCENARIOS } from "./scenes";
 
-for (const tourName of Object.keys(TOURS)) {
+for (const scenarioName of Object.keys(SCENARIOS)) {
   for (const [displayName, display] of Object.entries(DISPLAYS)) {
-    const directory = `screenshots/${displayName}/${tourName}`;
+    const directory = `screenshots/${displayName}/${scenarioName}`;
     test(`writes ${directory}`, ({ app, page }) =>
-      runTour(app, tourName, display, (name) =>
+      runScenario(app, scenarioName, display, (name) =>
         page.screenshot({ path: `${ROOT_DIRECTORY}/${directory}/${name}.png` }),
       ));
   }

@@ -1,19 +1,14 @@
 import { useEffect } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import {
-  Easing,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { useDisplay } from "../context/displayContext";
-import { DURATIONS } from "../theme";
+import { TRANSITION_TIMING } from "./timing";
 
-const TIMING = {
-  duration: DURATIONS.transition,
-  easing: Easing.out(Easing.cubic),
-};
 const DRAG_ACTIVATION_DISTANCE = 10;
 const DISMISS_DISTANCE = 90;
 const DISMISS_VELOCITY = 900;
@@ -25,7 +20,7 @@ export default function useSheetMotion(isClosing, onDismiss) {
   const dragDistance = useSharedValue(0);
 
   useEffect(() => {
-    visibility.set(withTiming(isClosing ? 0 : 1, TIMING));
+    visibility.set(withTiming(isClosing ? 0 : 1, TRANSITION_TIMING));
   }, [isClosing, visibility]);
 
   const createDragGesture = () =>
@@ -40,7 +35,7 @@ export default function useSheetMotion(isClosing, onDismiss) {
         if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) {
           scheduleOnRN(onDismiss);
         }
-        dragDistance.set(withTiming(0, { duration: DURATIONS.transition }));
+        dragDistance.set(withTiming(0, TRANSITION_TIMING));
       });
 
   const backdropStyle = useAnimatedStyle(() => ({ opacity: visibility.get() }));

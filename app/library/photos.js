@@ -92,7 +92,7 @@ export function filePhotos({ database }, photoIds, folderId, note) {
   });
 }
 
-/** Stars the photos, or unstars them if all are starred. Returns the new state. */
+/** Stars the photos, or unstars them if all are starred. */
 export function toggleStarred({ database }, photoIds) {
   const isSelected = sql`id IN ${selectValues(photoIds)}`;
   return database.runTransaction(async (transaction) => {
@@ -102,7 +102,6 @@ export function toggleStarred({ database }, photoIds) {
     await transaction.runStatement(
       sql`UPDATE photos SET starred = ${starred} WHERE ${isSelected}`,
     );
-    return Boolean(starred);
   });
 }
 

@@ -10,7 +10,7 @@ import { countPhotos, listPhotoPage } from "./photoLists";
 
 const MAX_OFFER_COUNT = 3;
 
-/** Lists the readings of `query` in which typed words become filters. */
+/** Lists the interpretations of `query` in which typed words become filters. */
 async function listInterpretations(library, query) {
   const folders = await readMentionedFolders(library.database, query.text);
   const interpretations = new Map();

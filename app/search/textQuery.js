@@ -35,10 +35,10 @@ function cutTokens(text) {
 function cutTokensAsSpaced(word) {
   const segmentTexts = splitSegments(word).map(({ text }) => text);
   const tokens = cutTokens(segmentTexts.join(" "));
-  const hasLoneLetter = tokens.some(({ spellings }) =>
+  const hasSingleLetter = tokens.some(({ spellings }) =>
     /^\D$/.test(spellings[0]),
   );
-  return hasLoneLetter ? [] : tokens;
+  return hasSingleLetter ? [] : tokens;
 }
 
 export function splitQueryWords(text = "") {

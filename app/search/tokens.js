@@ -25,7 +25,7 @@ function canJoinAcrossSpace(left, right) {
   );
 }
 
-function canJoin(left, right) {
+function canJoinSegments(left, right) {
   if (left.type === UNSPACED || right.type === UNSPACED) {
     return left.type === right.type && right.gap.trim() === "";
   }
@@ -42,7 +42,7 @@ function sliceJoinableSegments(segments, firstIndex) {
   let endIndex = firstIndex + 1;
   while (
     endIndex < limit &&
-    canJoin(segments[endIndex - 1], segments[endIndex])
+    canJoinSegments(segments[endIndex - 1], segments[endIndex])
   ) {
     endIndex += 1;
   }

@@ -10,7 +10,7 @@ export function getFolderLabel({ name, photoCount, hidden }) {
 }
 
 /** Returns the first words of the photo's note, or else of its text. */
-export function getPhotoSummary({ note, ocrText }) {
+function getPhotoSummary({ note, ocrText }) {
   const words = splitWords(truncateText(note || ocrText, MAX_SUMMARY_LENGTH));
   return words.slice(0, MAX_SUMMARY_WORD_COUNT).join(" ");
 }

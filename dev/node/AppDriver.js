@@ -108,7 +108,7 @@ export default class AppDriver {
   }
 
   /** Makes the next attempt to open the camera fail. */
-  async breakCameraOnce() {
+  async failNextCameraStart() {
     await this.page.context().grantPermissions(["camera"]);
     await this.page.evaluate(() => {
       const { getUserMedia } = navigator.mediaDevices;

@@ -1,5 +1,5 @@
 import axe from "axe-core";
-import { DISPLAYS, runTour, TOURS } from "../../dev/scenes";
+import { DISPLAYS, runScenario, SCENARIOS } from "../../dev/scenes";
 import findLayoutProblems from "./support/findLayoutProblems";
 import { expect, test } from "./support/fixtures";
 
@@ -12,15 +12,15 @@ async function findAxeViolations() {
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
-for (const tourName of Object.keys(TOURS)) {
+for (const scenarioName of Object.keys(SCENARIOS)) {
   for (const [displayName, display] of Object.entries(DISPLAYS)) {
-    test(`every scene of the ${tourName} library is accessible (${displayName})`, async ({
+    test(`every scene of the ${scenarioName} library is accessible (${displayName})`, async ({
       app,
       page,
     }) => {
       test.slow();
       await page.addInitScript(axe.source);
-      await runTour(app, tourName, display, async (sceneName) => {
+      await runScenario(app, scenarioName, display, async (sceneName) => {
         expect
           .soft(await page.evaluate(findAxeViolations), sceneName)
           .toEqual([]);

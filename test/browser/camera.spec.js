@@ -72,7 +72,7 @@ test("the corner thumbnail opens the last photo and releases the camera", async 
 });
 
 test("a camera that fails to start can be retried", async ({ app }) => {
-  await app.breakCameraOnce();
+  await app.failNextCameraStart();
   await app.pressButtons("Open camera");
   await expect(app.getText("The camera didn’t start")).toBeVisible();
   await app.pressButtons("Try again");

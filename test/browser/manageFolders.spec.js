@@ -31,7 +31,7 @@ test("dragging a handle reorders the folders", async ({ app, page }) => {
     getCenter(page.getByTestId(`drag-handle-${name}`));
   const firstPosition = await locateHandle("Car");
   const aboveInbox = { ...firstPosition, y: 70 };
-// Retried, because the list ignores touches for 100 ms after its first layout.
+  // Retried, because the list ignores touches for 100 ms after its first layout.
   await expect(async () => {
     await dragFinger(page, await locateHandle("School"), aboveInbox, 200);
     expect((await locateHandle("School")).y).toBeCloseTo(firstPosition.y, -1);

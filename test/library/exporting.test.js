@@ -45,7 +45,7 @@ const runExport = (selection, options) =>
 const readOutput = (fileName) =>
   readFileSync(path.join(outputDirectory, fileName));
 
-async function expectNoLeftovers() {
+async function expectNoOrphanFiles() {
   expect(listFiles(outputDirectory)).toEqual([]);
   await expectFilesToMatchRecords(library);
 }
@@ -128,7 +128,7 @@ test("cancelling is no error and leaves no file", async () => {
       onProgress: () => controller.abort(),
     }),
   ).toEqual([]);
-  await expectNoLeftovers();
+  await expectNoOrphanFiles();
 });
 
 test("a full disk during archiving is reported and leaves no file", async () => {
@@ -140,7 +140,7 @@ test("a full disk during archiving is reported and leaves no file", async () => 
   await expect(runExport(photos)).rejects.toMatchObject({
     code: "STORAGE_FULL",
   });
-  await expectNoLeftovers();
+  await expectNoOrphanFiles();
 });
 
 test("a failed copy to the destination is reported and leaves no file", async () => {
@@ -148,7 +148,7 @@ test("a failed copy to the destination is reported and leaves no file", async ()
   await expect(runExport(photos)).rejects.toMatchObject({
     code: "EXPORT_FAILED",
   });
-  await expectNoLeftovers();
+  await expectNoOrphanFiles();
 });
 
 test("the next launch deletes what a crash during the copy left", async () => {
@@ -160,7 +160,7 @@ test("the next launch deletes what a crash during the copy left", async () => {
     runExport(photos);
   });
   await launchLibrary(library);
-  await expectNoLeftovers();
+  await expectNoOrphanFiles();
 });
 
 describe("sharing", () => {

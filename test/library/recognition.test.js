@@ -33,18 +33,18 @@ beforeEach(async () => {
 
 const getOcrState = async ({ id }) => (await getPhoto(library, id)).ocrState;
 
-/** Blocks the next `recognize` call until `finishWith(text)`. */
+/** Blocks the next `recognize` call until `resolveText(text)`. */
 function blockNextRecognition() {
   const [start, result] = [createDeferred(), createDeferred()];
   library.recognize.mockImplementationOnce(() => {
     start.resolve();
     return result.promise;
   });
-  function finishWith(text) {
+  function resolveText(text) {
     result.resolve(createLines(text));
     return library.recognitionQueue.processPending();
   }
-  return { started: start.promise, finishWith };
+  return { started: start.promise, resolveText };
 }
 
 test("a saved photo gets its text and word boxes", async () => {
@@ -91,7 +91,7 @@ describe("while a photo is being recognized", () => {
   test("a capture goes ahead of waiting imports", async () => {
     const imported = await addPhoto(library, { source: "import" });
     const captured = await addPhoto(library, { capturedAt: 1000 });
-    await recognition.finishWith("first");
+    await recognition.resolveText("first");
     const expectedUris = [photo, captured, imported].map(({ fileUri }) =>
       library.files.getUri(fileUri),
     );
@@ -100,13 +100,13 @@ describe("while a photo is being recognized", () => {
 
   test("an edited note is kept", async () => {
     await setNote(library, photo.id, "basement");
-    await recognition.finishWith("boiler");
+    await recognition.resolveText("boiler");
     expect(await searchIds(library, "basement boiler")).toEqual([photo.id]);
   });
 
   test("deleting it keeps its text out of results until it is restored", async () => {
     await trashPhotos(library, [photo.id]);
-    await recognition.finishWith("boiler");
+    await recognition.resolveText("boiler");
     expect(await searchIds(library, "boiler")).toEqual([]);
     await restorePhotos(library, [photo.id]);
     expect(await searchIds(library, "boiler")).toEqual([photo.id]);
@@ -115,7 +115,7 @@ describe("while a photo is being recognized", () => {
   test("purging it leaves no words behind", async () => {
     await trashPhotos(library, [photo.id]);
     await purgePhotos(library, [photo.id]);
-    await recognition.finishWith("boiler");
+    await recognition.resolveText("boiler");
     expect(
       await library.connection.getAllAsync("SELECT word FROM vocabulary"),
     ).toEqual([]);
@@ -123,7 +123,7 @@ describe("while a photo is being recognized", () => {
 
   test("rotating it discards the outdated result", async () => {
     await rotatePhoto(library, photo.id, 90);
-    await recognition.finishWith("sideways");
+    await recognition.resolveText("sideways");
     expect((await getPhoto(library, photo.id)).ocrText).toBe("FURNACE FILTER");
   });
 
@@ -180,7 +180,7 @@ test("a re-run keeps the old text searchable until the new text is stored", asyn
   await rerunRecognition(library);
   await recognition.started;
   expect(await searchIds(library, "furnace")).toEqual([id]);
-  await recognition.finishWith("boiler");
+  await recognition.resolveText("boiler");
   expect([
     await searchIds(library, "furnace"),
     await searchIds(library, "boiler"),

@@ -197,8 +197,8 @@ describe("with save-to-library on", () => {
     ],
   ])(
     "the photo is kept, with a toast, if the copy %s",
-    async (_, breakCopy) => {
-      breakCopy();
+    async (_, injectFailure) => {
+      injectFailure();
       await pressControls("Quick-save to Inbox");
       await expectText(/^Saved here only\./);
       await pressControls("Close camera", "Inbox, 1 photo");

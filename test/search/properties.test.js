@@ -36,13 +36,13 @@ const PHOTO_COUNT = 3;
 
 const OPERATIONS = {
   editNote: ({ library, id, text }) => setNote(library, id, text),
-  move: ({ library, id, text, folder }) =>
+  movePhoto: ({ library, id, text, folder }) =>
     filePhotos(library, [id], text.length % 2 ? folder.id : INBOX_ID),
-  star: ({ library, id }) => toggleStarred(library, [id]),
-  trash: ({ library, id }) => trashPhotos(library, [id]),
-  restore: ({ library, id }) => restorePhotos(library, [id]),
-  purge: ({ library, id }) => purgePhotos(library, [id]),
-  recognize({ library, id, text }) {
+  starPhoto: ({ library, id }) => toggleStarred(library, [id]),
+  trashPhoto: ({ library, id }) => trashPhotos(library, [id]),
+  restorePhoto: ({ library, id }) => restorePhotos(library, [id]),
+  purgePhoto: ({ library, id }) => purgePhotos(library, [id]),
+  recognizeText({ library, id, text }) {
     library.recognize.mockResolvedValue(createLines(text));
     return retryRecognition(library, id);
   },

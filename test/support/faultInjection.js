@@ -25,9 +25,9 @@ async function runWithFault(services, faultType, faultIndex, operation) {
     (target, methodName) =>
     async (...parameters) => {
       const stepIndex = stepCount++;
-      const isSpared =
+      const isUnaffected =
         faultType === "full disk" && !needsDiskSpace(methodName, parameters);
-      if (stepIndex < faultIndex || isSpared)
+      if (stepIndex < faultIndex || isUnaffected)
         return target[methodName](...parameters);
       if (methodName === "writeBytes") {
         const [uri, bytes] = parameters;

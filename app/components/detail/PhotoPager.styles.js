@@ -9,6 +9,6 @@ export default StyleSheet.create({
     right: SPACING.gap,
     bottom: SPACING.gap,
     borderRadius: RADII.pill,
-    backgroundColor: COLORS.scrim,
+    backgroundColor: COLORS.badge,
   },
 });

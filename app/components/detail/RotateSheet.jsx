@@ -9,7 +9,7 @@ import styles from "./RotateSheet.styles";
 /** Closes with the total rotation, so that the JPEG is re-encoded only once. */
 export default function RotateSheet({ photo, closeSheet }) {
   const [rotation, setRotation] = useState(90);
-  const rotateBy = (degrees) => setRotation((rotation + degrees) % 360);
+  const addRotation = (degrees) => setRotation((rotation + degrees) % 360);
   return (
     <Sheet
       title="Rotate"
@@ -36,12 +36,12 @@ export default function RotateSheet({ photo, closeSheet }) {
           {
             title: "Turn left",
             icon: "arrow-undo",
-            onPress: () => rotateBy(270),
+            onPress: () => addRotation(270),
           },
           {
             title: "Turn right",
             icon: "arrow-redo",
-            onPress: () => rotateBy(90),
+            onPress: () => addRotation(90),
           },
         ]}
       />

@@ -6,7 +6,6 @@ export default StyleSheet.create({
   cell: {
     alignItems: "center",
     justifyContent: "center",
-    width: "20%",
     borderRadius: RADII.control,
     borderWidth: BORDERS.thin,
     borderColor: COLORS.transparent,

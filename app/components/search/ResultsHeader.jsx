@@ -32,7 +32,7 @@ export default function ResultsHeader({ search, selection }) {
           onPress={() => changeQuery(offer.query)}
         />
       ))}
-      {totalCount > 0 && query.text !== "" && !interpretation && (
+      {totalCount > 0 && (
         <SuggestionRow suggestions={suggestions} onSelect={changeQuery} />
       )}
       <View style={styles.statusRow}>

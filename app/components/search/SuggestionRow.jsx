@@ -1,13 +1,24 @@
+import { ScrollView } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from "react-native-reanimated";
+import { useDisplay } from "../../context/displayContext";
+import { TRANSITION_TIMING } from "../../hooks/timing";
+import { SIZES } from "../../theme";
 import AppText from "../ui/AppText";
 import ChipRow from "../ui/ChipRow";
 import Touchable from "../ui/Touchable";
-import { ScrollView } from "react-native";
-import { useDisplay } from "../../context/displayContext";
 import styles from "./SuggestionRow.styles";
 
-/** Keeps its height when empty, so that results do not jump while typing. */
+/** Animates its height, so that the results do not jump while typing. */
 export default function SuggestionRow({ suggestions, onSelect }) {
   const { isLargeText } = useDisplay();
+  const height = suggestions.length > 0 ? SIZES.touchTarget : 0;
+  const heightStyle = useAnimatedStyle(() => ({
+    height: withTiming(height, TRANSITION_TIMING),
+  }));
+
   const content = suggestions.length > 0 && (
     <>
       <AppText variant="caption" tone="muted">
@@ -27,14 +38,15 @@ export default function SuggestionRow({ suggestions, onSelect }) {
   );
   if (isLargeText) return <ChipRow>{content}</ChipRow>;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.content}
-    >
-      {content}
-    </ScrollView>
+    <Animated.View style={[styles.strip, heightStyle]}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {content}
+      </ScrollView>
+    </Animated.View>
   );
 }

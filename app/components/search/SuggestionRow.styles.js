@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { SIZES, SPACING } from "../../theme";
 
 export default StyleSheet.create({
-  strip: { marginHorizontal: -SPACING.margin },
+  strip: { marginHorizontal: -SPACING.margin, overflow: "hidden" },
   content: {
     alignItems: "center",
     gap: SPACING.tight,

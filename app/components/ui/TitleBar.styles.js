@@ -10,6 +10,6 @@ export default StyleSheet.create({
   },
   side: { flexDirection: "row", minWidth: SIZES.touchTarget },
   trailing: { justifyContent: "flex-end" },
-  titles: { flex: 1, paddingHorizontal: SPACING.tight },
+  titles: { flex: 1, padding: SPACING.tight },
   centered: { textAlign: "center" },
 });

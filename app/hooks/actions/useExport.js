@@ -21,9 +21,10 @@ function describeOutcome(fileNames, isCancelled) {
 export default function useExport() {
   const library = useLibrary();
 
+  /** Resolves to true if the export completed. */
   async function exportIds(photoIds, scope) {
     const directoryUri = await library.exportTarget.pickDirectory();
-    if (!directoryUri) return;
+    if (!directoryUri) return false;
 
     const controller = new AbortController();
     const progressStore = createStore(() => ({ completedCount: 0 }));
@@ -39,6 +40,7 @@ export default function useExport() {
         progressStore.setState({ completedCount }),
     }).finally(closeSheet);
     showToast(describeOutcome(fileNames, controller.signal.aborted));
+    return !controller.signal.aborted;
   }
 
   return {

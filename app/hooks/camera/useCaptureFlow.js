@@ -45,7 +45,7 @@ export default function useCaptureFlow(session) {
     return picture;
   }
 
-  async function captureInto(folder) {
+  async function captureIntoFolder(folder) {
     const picture = await exposePicture();
     if (!picture) return;
     const capture = captureQueue.enqueueCapture(picture, folder.id);
@@ -53,7 +53,7 @@ export default function useCaptureFlow(session) {
     finishCapture(capture, folder, {});
   }
 
-  async function captureAndPrompt() {
+  async function captureWithSheet() {
     const picture = await exposePicture();
     if (!picture) return;
     const capture = captureQueue.enqueueCapture(picture, INBOX.id);
@@ -67,8 +67,8 @@ export default function useCaptureFlow(session) {
   return {
     canCapture: session.isReady && !isExposing && !isQueueFull,
     pressShutter: () =>
-      pinnedFolder ? captureInto(pinnedFolder) : captureAndPrompt(),
-    saveToInbox: () => captureInto(INBOX),
+      pinnedFolder ? captureIntoFolder(pinnedFolder) : captureWithSheet(),
+    saveToInbox: () => captureIntoFolder(INBOX),
     pressCount,
     pinnedFolder,
     unpinFolder: () => setPinnedFolder(null),

@@ -1,19 +1,14 @@
 import { useEffect } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import {
-  Easing,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { DURATIONS } from "../../theme";
 import { clampZoom } from "../../utils/zoom";
+import { TRANSITION_TIMING } from "../timing";
 
-const TIMING = {
-  duration: DURATIONS.transition,
-  easing: Easing.out(Easing.cubic),
-};
 const MIN_DRAG_DISTANCE = 8;
 const EDGE_RESISTANCE = 0.3;
 // A swipe turns the page if it would cover this fraction of the page's width,
@@ -30,7 +25,7 @@ export default function usePagerDrag(entry, zoom, geometry, onTurnPage) {
   const position = useSharedValue(pageIndex);
 
   useEffect(() => {
-    position.set(withTiming(pageIndex, TIMING));
+    position.set(withTiming(pageIndex, TRANSITION_TIMING));
   }, [pageIndex, position]);
 
   const dragGesture = Gesture.Pan()
@@ -65,7 +60,7 @@ export default function usePagerDrag(entry, zoom, geometry, onTurnPage) {
         lastIndex,
         Math.max(firstIndex, requestedIndex),
       );
-      position.set(withTiming(targetIndex, TIMING));
+      position.set(withTiming(targetIndex, TRANSITION_TIMING));
       if (targetIndex !== pageIndex)
         scheduleOnRN(onTurnPage, targetIndex - pageIndex);
     });

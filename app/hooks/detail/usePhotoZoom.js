@@ -1,14 +1,13 @@
 import { useEffect } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { useSharedValue, withTiming } from "react-native-reanimated";
-import { DURATIONS } from "../../theme";
 import {
   getToggledZoom,
   IDENTITY_ZOOM,
   scaleAboutPoint,
 } from "../../utils/zoom";
+import { TRANSITION_TIMING } from "../timing";
 
-const TIMING = { duration: DURATIONS.transition };
 const CENTER = { x: 0, y: 0 };
 const MAX_TAP_DISTANCE = 24;
 // A pinch that ends below this scale snaps back, which re-enables swiping.
@@ -57,7 +56,7 @@ export default function usePhotoZoom(geometry, fileUri) {
     const target = getToggledZoom(zoom.get(), focus, geometry);
     // The animation mutates the object that it starts from.
     zoom.set({ ...zoom.get() });
-    zoom.set(withTiming({ ...target }, TIMING));
+    zoom.set(withTiming({ ...target }, TRANSITION_TIMING));
   }
 
   const doubleTap = Gesture.Tap()

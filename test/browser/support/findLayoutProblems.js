@@ -55,7 +55,7 @@ export default function findLayoutProblems() {
         ancestor.dataset.testid === "toast",
     );
 
-  const overlaps = (left, right) =>
+  const isOverlapping = (left, right) =>
     Math.min(left.box.right, right.box.right) -
       Math.max(left.box.left, right.box.left) >
       TOLERANCE &&
@@ -80,7 +80,7 @@ export default function findLayoutProblems() {
       .map(({ text }) => `clipped: ${text}`),
     ...texts
       .filter((item, index) =>
-        texts.slice(index + 1).some((other) => overlaps(item, other)),
+        texts.slice(index + 1).some((other) => isOverlapping(item, other)),
       )
       .map(({ text }) => `overlapped: ${text}`),
     ...controls

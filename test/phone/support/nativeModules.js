@@ -9,7 +9,7 @@ import { createLine } from "../../support/stubs";
 import { FileSystem, readFile, writeCacheFile } from "./nativeFileSystem";
 import { ExpoSQLite } from "./nativeSqlite";
 
-export const GRANTED = { status: "granted", granted: true, canAskAgain: true };
+const GRANTED = { status: "granted", granted: true, canAskAgain: true };
 export const DENIED = { status: "denied", granted: false, canAskAgain: false };
 export const UNDETERMINED = {
   status: "undetermined",

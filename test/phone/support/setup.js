@@ -14,14 +14,19 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
-  const measureAs = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  const stubMeasurement = (height) => () => ({
+    x: 0,
+    y: 0,
+    width: 390,
+    height,
+  });
   return {
     ...jest.requireActual(
       "@shopify/flash-list/dist/recyclerview/utils/measureLayout",
     ),
-    measureParentSize: measureAs(800),
-    measureFirstChildLayout: measureAs(800),
-    measureItemLayout: measureAs(150),
+    measureParentSize: stubMeasurement(800),
+    measureFirstChildLayout: stubMeasurement(800),
+    measureItemLayout: stubMeasurement(150),
   };
 });
 
