@@ -8,7 +8,9 @@ export async function requestPicture(cameraView, attemptCount = 1) {
       imageType: "jpg",
       quality: 0.92,
     });
-    return { uri, release() {} };
+    // Each consumer of a data URI would parse its megabytes on the main thread.
+const objectUrl = URL.createObjectURL(await (await fetch(uri)).blob());
+return { uri: objectUrl, release: () => URL.revokeObjectURL(objectUrl) };
   } catch (error) {
     // In a browser, onCameraReady fires before the video has a frame.
     if (
