@@ -11,11 +11,9 @@ export const STARRED_QUERY = { starred: true };
 export const TRASH_QUERY = { trashed: true, sortBy: "deletedAt" };
 
 const FOLDER_NAME = sql`(SELECT name FROM folders WHERE folders.id = folderId) AS folderName`;
-const LIST_COLUMNS = sql`
-  captureOrder, id, fileUri, thumbUri, capturedDay, photos.addedAt,
-  photos.deletedAt, starred, note, ocrText, ${FOLDER_NAME}`;
-const RESULT_COLUMNS = sql`
-  ${LIST_COLUMNS},
+const TILE_COLUMNS = sql`captureOrder, id, thumbUri, capturedDay, starred, note, ocrText, ${FOLDER_NAME}`;
+const LIST_COLUMNS = sql`${TILE_COLUMNS}, fileUri, photos.addedAt, photos.deletedAt`;
+const RESULT_COLUMNS = sql`${TILE_COLUMNS},
   (SELECT tokens FROM searchIndex WHERE captureOrder = page.captureOrder) AS tokens`;
 
 function selectPhotos({ selectKeys, keyColumns }, columns, range) {

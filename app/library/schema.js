@@ -87,6 +87,8 @@ const VERSION_1 = `
     tokens, content = '', contentless_delete = 1, detail = none,
     tokenize = "ascii tokenchars '.,'", prefix = '1 2 3 4 5 6 7 8 9 10'
   );
+  -- Merging eagerly leaves fewer segments for each query to walk.
+  INSERT INTO searchTerms (searchTerms, rank) VALUES ('automerge', 2);
 
   CREATE TABLE vocabulary (
     id INTEGER PRIMARY KEY,

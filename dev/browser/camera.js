@@ -9,8 +9,8 @@ export async function requestPicture(cameraView, attemptCount = 1) {
       quality: 0.92,
     });
     // Each consumer of a data URI would parse its megabytes on the main thread.
-const objectUrl = URL.createObjectURL(await (await fetch(uri)).blob());
-return { uri: objectUrl, release: () => URL.revokeObjectURL(objectUrl) };
+    const objectUrl = URL.createObjectURL(await (await fetch(uri)).blob());
+    return { uri: objectUrl, release: () => URL.revokeObjectURL(objectUrl) };
   } catch (error) {
     // In a browser, onCameraReady fires before the video has a frame.
     if (
