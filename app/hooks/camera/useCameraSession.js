@@ -1,5 +1,9 @@
+import pTimeout from "p-timeout";
 import { useCallback, useRef, useState } from "react";
 import { useLibrary } from "../../context/libraryContext";
+
+// A request that never settles would leave the shutter disabled.
+const CAPTURE_TIMEOUT = { milliseconds: 30_000 };
 
 /** Tracks a CameraView through `cameraProps`, and takes its pictures. */
 export default function useCameraSession() {
@@ -28,6 +32,7 @@ export default function useCameraSession() {
     // On Android, a picture requested before onCameraReady never settles.
     isReady: isStarted && !hasFailed,
     restartCamera,
-    capturePicture: () => requestPicture(cameraRef.current),
+    capturePicture: () =>
+      pTimeout(requestPicture(cameraRef.current), CAPTURE_TIMEOUT),
   };
 }
