@@ -89,6 +89,8 @@ const VERSION_1 = `
   );
   -- Merging eagerly leaves fewer segments for each query to walk.
   INSERT INTO searchTerms (searchTerms, rank) VALUES ('automerge', 2);
+  -- At the default of 10%, a bulk delete waits for a rewrite of the index.
+  INSERT INTO searchTerms (searchTerms, rank) VALUES ('deletemerge', 50);
 
   CREATE TABLE vocabulary (
     id INTEGER PRIMARY KEY,

@@ -152,6 +152,26 @@ test.describe("in an Inbox of 300 photos", () => {
     expect(await app.photoTiles.count()).toBeLessThan(60);
   });
 
+  test("deleting them all announces its progress and result", async ({
+    app,
+    page,
+  }) => {
+    await page.getByRole("status").evaluate((announcer) => {
+      window.announcements = [];
+      const recordText = () => window.announcements.push(announcer.textContent);
+      new MutationObserver(recordText).observe(announcer, { childList: true });
+    });
+    await app.pressButtons("Select", "Select all", "Delete");
+    await expect
+      .poll(() => page.evaluate(() => window.announcements))
+      .toEqual(
+        expect.arrayContaining([
+          "Deleting 300 photos…",
+          "300 photos moved to Trash",
+        ]),
+      );
+  });
+
   test("sharing them all offers Export instead", async ({ app }) => {
     await app.pressButtons("Select", "Select all", "Share");
     await expect(app.sheet).toContainText(

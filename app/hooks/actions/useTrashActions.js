@@ -7,17 +7,28 @@ import { formatCount } from "../../utils/format";
 
 const formatSelection = (photoIds) => formatCount(photoIds.length, "photo");
 
+// From this size on, updating the search index takes a noticeable time.
+const LARGE_SELECTION_SIZE = 200;
+
+function showProgressToast(verb, photoIds) {
+  if (photoIds.length >= LARGE_SELECTION_SIZE) {
+    showToast(`${verb} ${formatSelection(photoIds)}…`);
+  }
+}
+
 /** Each action takes `photoIds` and resolves to true if it was carried out. */
 export default function useTrashActions() {
   const library = useLibrary();
 
   const restoreSelection = withErrorToast(async (photoIds) => {
+    showProgressToast("Restoring", photoIds);
     await restorePhotos(library, photoIds);
     showToast(`${formatSelection(photoIds)} restored`);
     return true;
   });
 
   const trashSelection = withErrorToast(async (photoIds) => {
+    showProgressToast("Deleting", photoIds);
     await trashPhotos(library, photoIds);
     showToast(`${formatSelection(photoIds)} moved to Trash`, {
       action: { label: "Undo", onPress: () => restoreSelection(photoIds) },
@@ -33,6 +44,7 @@ export default function useTrashActions() {
         confirmTitle,
       });
       if (!isConfirmed) return false;
+      showProgressToast("Deleting", photoIds);
       await purgePhotos(library, photoIds);
       showToast(`${formatSelection(photoIds)} deleted`);
       return true;
