@@ -8,8 +8,8 @@ const MAX_LIST_HEIGHT_RATIO = 0.5;
 const INITIAL_ITEM_COUNT = 6;
 
 /**
- * Scrolls `children` and then `items`. `pinnedContent` stays in view, as do
- * `heading` and `footer` except at large text sizes.
+ * Scrolls `children` and then `items`. `pinnedContent` stays in view; at large
+ * text sizes, `heading` and `footer` scroll too where they can.
  */
 export default function SheetLayout({
   heading,
@@ -28,6 +28,8 @@ export default function SheetLayout({
     <View style={styles.footer}>{footer}</View>
   ) : null;
   const isHeadingPinned = !isLargeText || Boolean(pinnedContent);
+  // Below a long list, a scrolling footer would be out of reach.
+  const isFooterPinned = !isLargeText || Boolean(items);
   const hasLimitedHeight = items?.length > 0 && !isLargeText;
 
   return (
@@ -67,11 +69,11 @@ export default function SheetLayout({
                 {children}
               </View>
             }
-            ListFooterComponent={isLargeText ? footerView : null}
+            ListFooterComponent={isFooterPinned ? null : footerView}
           />
         </View>
       </GestureDetector>
-      <View style={styles.bottom}>{!isLargeText && footerView}</View>
+      <View style={styles.bottom}>{isFooterPinned && footerView}</View>
     </>
   );
 }

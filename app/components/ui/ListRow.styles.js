@@ -17,5 +17,5 @@ export default StyleSheet.create({
   },
   text: { flex: 1, gap: SPACING.hairline },
   fullLine: { width: "100%" },
-  value: { maxWidth: "100%" },
+  value: { maxWidth: "100%", marginLeft: "auto" },
 });
