@@ -53,6 +53,7 @@ function createPhoneProject(platform) {
 process.env.TZ = "America/New_York";
 
 module.exports = {
+  maxWorkers: 2,
   testTimeout: 120_000,
   projects: [
     createNodeProject("unit", ["library", "search", "utils"]),
