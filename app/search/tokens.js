@@ -8,6 +8,8 @@ const MAX_UNSPACED_SEGMENT_COUNT = 4;
 const MAX_CODE_WORD_LENGTH = 4;
 // Shorter digit groups stay apart, so that "1/2" never matches "12".
 const MERGED_DIGITS = /^\d{4}/;
+// Excludes "x2.5", a multiplier, and "R7.50", a price.
+const DOTTED_CODE = /^([a-wyz]\d+)\.(\d|\d{3,})$/;
 
 const isNumber = ({ type }) => type === INTEGER || type === AMOUNT;
 
@@ -64,13 +66,24 @@ export function readToken(allSegments, firstIndex) {
   return { segments, spellings };
 }
 
+/** Lets "j459" find "J45.9". Queries skip this: a typed mark must match. */
+function addUndottedSpelling(token) {
+  const [letters, number] = token.segments;
+  const code =
+    number?.gap === "" && DOTTED_CODE.exec(letters.text + number.text);
+  if (!code) return token;
+  return { ...token, spellings: [...token.spellings, code[1] + code[2]] };
+}
+
 /**
  * Returns the tokens of `text`. One starts at every segment and continues
  * through separators, so "40417-K-558" yields 40417k558, k558 and 558.
  */
 export function tokenizeText(text) {
   const segments = splitSegments(text);
-  return segments.map((_, index) => readToken(segments, index));
+  return segments.map((_, index) =>
+    addUndottedSpelling(readToken(segments, index)),
+  );
 }
 
 /** Serializes the tokens line for line with `text`, each after one space. */
