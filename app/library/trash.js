@@ -4,7 +4,7 @@ import {
   includeInResults,
   unindexPhotos,
 } from "../search/searchIndex";
-import { chunkItems } from "../utils/collections";
+import { chunkItems, getIds } from "../utils/collections";
 import { DAY_MS } from "../utils/dates";
 import { selectValues } from "../utils/sqlValues";
 import { flushPendingDeletions, scheduleDeletions } from "./saving/deletions";
@@ -35,10 +35,7 @@ export async function restorePhotos(library, photoIds) {
         folderId = coalesce((SELECT id FROM folders WHERE id = previousFolderId), ${INBOX_ID})
       WHERE id IN ${selectValues(photoIds)} AND deletedAt IS NOT NULL
       RETURNING id`);
-    await includeInResults(
-      transaction,
-      restored.map(({ id }) => id),
-    );
+    await includeInResults(transaction, getIds(restored));
   });
   library.recognitionQueue.processPending();
 }
@@ -68,8 +65,5 @@ export async function purgeExpiredPhotos(library) {
   const expired = await library.database.readRows(
     sql`SELECT id FROM photos WHERE deletedAt <= ${cutoff}`,
   );
-  await purgePhotos(
-    library,
-    expired.map(({ id }) => id),
-  );
+  await purgePhotos(library, getIds(expired));
 }

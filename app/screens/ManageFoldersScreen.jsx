@@ -15,6 +15,7 @@ import useAddFolder from "../hooks/actions/useAddFolder";
 import useFolders from "../hooks/useFolders";
 import { reorderFolders } from "../library/folders";
 import { SIZES, SPACING } from "../theme";
+import { getIds } from "../utils/collections";
 import { formatCount } from "../utils/format";
 import styles from "./ManageFoldersScreen.styles";
 
@@ -25,7 +26,7 @@ export default function ManageFoldersScreen() {
   const scrollRef = useAnimatedRef();
 
   const moveFolder = withErrorToast((fromIndex, toIndex) => {
-    const folderIds = folders.map(({ id }) => id);
+    const folderIds = getIds(folders);
     const [movedId] = folderIds.splice(fromIndex, 1);
     folderIds.splice(toIndex, 0, movedId);
     return reorderFolders(library, folderIds);

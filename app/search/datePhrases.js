@@ -56,10 +56,12 @@ function parseMonth(text) {
 
 /** Without a `year`, resolves to the latest occurrence that has begun. */
 function resolveRange({ year, month, day }, today) {
+  const monthNumber = parseMonth(month ?? "1");
+  if (monthNumber === 0) return null;
   const years = year
     ? [Number(year)]
     : Array.from({ length: MAX_YEARS_BACK }, (_, age) => today.year() - age);
-  const monthAndDay = `${parseMonth(month ?? "1")}-${Number(day ?? 1)}`;
+  const monthAndDay = `${monthNumber}-${Number(day ?? 1)}`;
   const start = years
     .map((candidate) =>
       parseStrictDate(`${candidate}-${monthAndDay}`, "YYYY-M-D"),

@@ -1,12 +1,11 @@
 import sql from "sql-template-tag";
+import { getIds } from "../utils/collections";
 import { selectValues } from "../utils/sqlValues";
 import { serializeTokens } from "./tokens";
 import { addToVocabulary, removeFromVocabulary } from "./vocabulary";
 
 // Separates the note's tokens from the image text's in `searchIndex.tokens`.
 export const SOURCE_SEPARATOR = "\t";
-
-const getIds = (photos) => photos.map(({ id }) => id);
 
 /** Adds the stored tokens of the photos, unless trashed, to the FTS table. */
 export function includeInResults(transaction, photoIds) {

@@ -21,3 +21,7 @@ export function chunkItems(items, chunkSize) {
     (_, index) => items.slice(index * chunkSize, (index + 1) * chunkSize),
   );
 }
+
+export function getIds(records) {
+  return records.map(({ id }) => id);
+}

@@ -20,9 +20,18 @@ export function getDeviceDay(timestamp = Date.now()) {
   return dayjs(timestamp).format(DAY_FORMAT);
 }
 
-/** Formats the wall-clock time at the location of capture. */
-export function formatCaptureTime({ capturedAt, utcOffset }, format) {
-  return dayjs.utc(capturedAt + utcOffset * MINUTE_MS).format(format);
+/** Returns the capture time for `capturedAt` in the device's time zone. */
+export function getDeviceCaptureTime(capturedAt = Date.now()) {
+  return { capturedAt, utcOffset: getDeviceUtcOffset(capturedAt) };
+}
+
+/** Returns a timestamp whose UTC fields are the time at the location of capture. */
+export function getWallClockTimestamp({ capturedAt, utcOffset }) {
+  return capturedAt + utcOffset * MINUTE_MS;
+}
+
+export function formatCaptureTime(captureTime, format) {
+  return dayjs.utc(getWallClockTimestamp(captureTime)).format(format);
 }
 
 /** Parses in UTC, so that date arithmetic never crosses a DST change. */

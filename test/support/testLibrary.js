@@ -5,6 +5,7 @@ import { getPhoto } from "../../app/library/photos";
 import { savePhoto } from "../../app/library/saving/savePhoto";
 import { INBOX_ID } from "../../app/library/schema";
 import { searchPhotos } from "../../app/library/searching";
+import { getIds } from "../../app/utils/collections";
 import { openMemoryConnection } from "../../dev/node/connection";
 import { createNodeServices } from "../../dev/node/services";
 import { createTemporaryDirectory, listFiles } from "./directories";
@@ -13,7 +14,7 @@ import { createEventRecorder, createFixedRecognizer } from "./stubs";
 
 export { seedPhotos } from "../../dev/node/seedPhotos";
 
-export const getIds = (rows) => rows.map(({ id }) => id);
+export { getIds };
 
 /** Returns services on real SQLite and a temporary `rootDirectory`. */
 export async function createTestServices(overrides) {

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import ListRow from "../ui/ListRow";
 import Sheet from "./Sheet";
 
-/** Each of `actions` holds ListRow props; falsy entries are skipped. */
+/** Each of `actions` holds ListRow props. */
 export default function MenuSheet({ title, actions, closeSheet }) {
   function handleAction({ onPress }) {
     closeSheet();
@@ -11,7 +11,7 @@ export default function MenuSheet({ title, actions, closeSheet }) {
   return (
     <Sheet title={title}>
       <View>
-        {actions.filter(Boolean).map((action) => (
+        {actions.map((action) => (
           <ListRow
             key={action.title}
             {...action}

@@ -1,6 +1,6 @@
 import "./bufferPolyfill";
 import JSZip from "jszip";
-import { MINUTE_MS } from "../../utils/dates";
+import { getWallClockTimestamp } from "../../utils/dates";
 
 const MIN_ZIP_TIMESTAMP = Date.UTC(1980, 0, 1);
 
@@ -37,7 +37,7 @@ function streamArchive(files, photos, writer, onPhotoStart) {
     const zip = new JSZip();
     for (const photo of photos) {
       // ZIP times have no zone, and jszip writes a Date's UTC fields.
-      const wallClock = photo.capturedAt + photo.utcOffset * MINUTE_MS;
+      const wallClock = getWallClockTimestamp(photo);
       const options = {
         date: new Date(Math.max(wallClock, MIN_ZIP_TIMESTAMP)),
         createFolders: false,

@@ -1,5 +1,6 @@
 import {
   DAY_MS,
+  getDeviceCaptureTime,
   getDeviceUtcOffset,
   MINUTE_MS,
   parseStrictDate,
@@ -51,14 +52,6 @@ function convertWallClock(fields, utcOffset = null) {
   };
 }
 
-function convertTimestamp(timestamp) {
-  if (!timestamp) return null;
-  return {
-    capturedAt: Math.round(timestamp),
-    utcOffset: getDeviceUtcOffset(timestamp),
-  };
-}
-
 /** `suffix` selects the tags: "Original" or "Digitized". */
 function parseExifTime(exif, suffix) {
   const match = EXIF_DATE.exec(exif?.[`DateTime${suffix}`]);
@@ -104,10 +97,10 @@ export function hasExifTime(exif) {
 export function resolveCaptureTime({ exif, creationTime, fileName }) {
   const candidates = [
     ...parseExifTimes(exif),
-    convertTimestamp(creationTime),
+    creationTime ? getDeviceCaptureTime(Math.round(creationTime)) : null,
     ...parseFileNameTimes(fileName),
   ];
-  return candidates.find(isPlausible) ?? convertTimestamp(Date.now());
+  return candidates.find(isPlausible) ?? getDeviceCaptureTime();
 }
 
 /** iOS reports unsigned degrees and Android signed ones, both with a reference. */

@@ -1,5 +1,5 @@
 import { createStore } from "zustand/vanilla";
-import { getDeviceUtcOffset } from "../../utils/dates";
+import { getDeviceCaptureTime } from "../../utils/dates";
 import { trackEvent } from "../settings";
 import { abandonSave, savePhoto } from "./savePhoto";
 
@@ -40,12 +40,10 @@ export function createCaptureQueue(library) {
   /** The result's `saved` resolves to true once stored, false if discarded. */
   function enqueueCapture(picture, folderId) {
     const id = library.createId();
-    const capturedAt = Date.now();
-    const utcOffset = getDeviceUtcOffset(capturedAt);
     const capture = {
       id,
       picture,
-      metadata: { id, folderId, source: "camera", capturedAt, utcOffset },
+      metadata: { id, folderId, source: "camera", ...getDeviceCaptureTime() },
     };
     capture.saved = new Promise((resolve) => {
       capture.resolveSaved = resolve;
