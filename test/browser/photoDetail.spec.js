@@ -80,6 +80,19 @@ test.describe("on the first of three photos", () => {
     await expect(app.getButton("Edit note: For the shed")).toBeVisible();
   });
 
+  test("inserting text into a nearly full note keeps the note's end", async ({
+    app,
+    page,
+  }) => {
+    const note = "end".padStart(1998, "x");
+    await app.pressButtons("Add a note");
+    await app.fillField("Note", note);
+    const field = app.getByRole("textbox", "Note");
+    await field.evaluate((input) => input.setSelectionRange(0, 0));
+    await page.keyboard.insertText("abcde");
+    await expect(field).toHaveValue(`ab${note}`);
+  });
+
   test("a starred photo appears in Starred", async ({ app }) => {
     await app.getByRole("switch", "Star").tap();
     await app.pressButtons("Back", "Starred, 1 photo");

@@ -1,7 +1,6 @@
 import { View } from "react-native";
 import { MAX_NOTE_LENGTH } from "../../library/photos";
 import { formatInteger } from "../../utils/format";
-import { truncateText } from "../../utils/text";
 import AppText from "../ui/AppText";
 import TextField from "../ui/TextField";
 import styles from "./NoteField.styles";
@@ -22,9 +21,8 @@ export default function NoteField({ note, onChangeNote, isExpanded }) {
         placeholder="Add a note"
         icon={isExpanded ? null : "create"}
         value={note}
-        onChangeText={(text) =>
-          onChangeNote(truncateText(text, MAX_NOTE_LENGTH))
-        }
+        onChangeText={onChangeNote}
+        maxLength={MAX_NOTE_LENGTH}
         inputStyle={isExpanded ? styles.expanded : styles.compact}
       />
       {note.length > COUNTER_THRESHOLD && (
