@@ -49,6 +49,14 @@ test("making a folder files the photo there with its note", async ({ app }) => {
   await expect(app.photoTiles).toHaveAccessibleName(/Plates, Boiler room$/);
 });
 
+test("cancelling New folder clears its error", async ({ app }) => {
+  await app.pressButtons("Take photo", "New folder", "Create and file");
+  await expect(app.getText("Give the folder a name.")).toBeVisible();
+  await app.pressButtons("Cancel new folder", "New folder");
+  await expect(app.getButton("Create and file")).toBeVisible();
+  await expect(app.getText("Give the folder a name.")).toBeHidden();
+});
+
 const DISMISSALS = {
   "a swipe": async (app) => {
     const start = await getCenter(app.getByRole("heading", "File in…"));

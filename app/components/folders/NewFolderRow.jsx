@@ -28,6 +28,11 @@ export default function NewFolderRow({
     setName(null);
   });
 
+  function cancelForm() {
+    submission.clearError();
+    setName(null);
+  }
+
   if (name === null) {
     return (
       <ListRow
@@ -51,7 +56,7 @@ export default function NewFolderRow({
             icon="close"
             tone="muted"
             label="Cancel new folder"
-            onPress={() => setName(null)}
+            onPress={cancelForm}
           />
         }
       />
