@@ -109,6 +109,15 @@ test("an existing file is not overwritten", async () => {
   expect(readOutput(ARCHIVE_NAME).toString()).toBe("existing");
 });
 
+test("a file that takes the name during the export is not deleted", async () => {
+  const onProgress = () =>
+    writeFileSync(path.join(outputDirectory, ARCHIVE_NAME), "existing");
+  await expect(runExport(photos, { onProgress })).rejects.toMatchObject({
+    code: "EXPORT_FAILED",
+  });
+  expect(readOutput(ARCHIVE_NAME).toString()).toBe("existing");
+});
+
 test("more than 2 GB continues in numbered parts", async () => {
   await library.connection.execAsync(
     "UPDATE photos SET byteCount = 1200000000",
