@@ -45,7 +45,7 @@ export default function ManageFoldersScreen() {
             leading={<FolderBadge folder={inbox} />}
             title={inbox.name}
             subtitle={formatCount(inbox.photoCount, "photo")}
-            value="Always first"
+            value="Pinned"
             style={styles.inbox}
           />
           <Sortable.Grid
